@@ -1,5 +1,5 @@
 import type { NumberCode } from '../inputs/numbers';
-import { QUESTION_INPUTS, type QuestionCode } from '../inputs/questions';
+import { answersTo, type QuestionCode } from '../inputs/questions';
 import type { InputCode } from '../inputs/registry';
 import { is, within, type Condition, type Range } from './conditions';
 import type { Band, FormulaStep, InputUse, Step, TableStep, Term, Tone, TotalStep } from './declaration';
@@ -27,13 +27,37 @@ export function byRange(code: NumberCode, rows: [Range, number][], options?: Ste
   );
 }
 
+/** A range with one end. */
+type CutOff = { from: number } | { above: number } | { to: number } | { below: number };
+
+function otherSideOf(cutOff: CutOff): Range {
+  if ('from' in cutOff) return { below: cutOff.from };
+  if ('above' in cutOff) return { to: cutOff.above };
+  return 'to' in cutOff ? { above: cutOff.to } : { from: cutOff.below };
+}
+
+/** Both sides of a cut-off, so that the printed table says which side the cut-off itself is on. */
+export function cutOffRows(of: string, scoring: CutOff, points: number): [Condition, number][] {
+  return [
+    [within(of, otherSideOf(scoring)), 0],
+    [within(of, scoring), points],
+  ];
+}
+
+export function byCutOff(
+  code: NumberCode,
+  scoring: CutOff,
+  points: number,
+  options?: StepOptions,
+): TableStep {
+  return table(`${code}Points`, cutOffRows(code, scoring, points), { subject: code, ...options });
+}
+
 /** `points` follow the order of the input's options; without them, the options score 0, 1, 2 and so on. */
 export function byChoice(code: QuestionCode, points?: number[], options?: StepOptions): TableStep {
-  const input = QUESTION_INPUTS[code];
-  const answers = input.kind === 'choice' ? input.options : [];
   return table(
     `${code}Points`,
-    answers.map((answer, index) => [is(code, answer), points?.[index] ?? index]),
+    answersTo(code).map((answer, index) => [is(code, answer), points?.[index] ?? index]),
     { subject: code, ...options },
   );
 }

@@ -83,6 +83,8 @@ export interface WarningContext {
   scope: Scope;
   /** A number from the scope; `NaN` if it is absent, so that every comparison with it is false. */
   numberOf: (id: string) => number;
+  /** An input as stored, in SI and before any rounding; `NaN` if it is absent or hidden. */
+  storedOf: (code: NumberCode) => number;
   value: number;
   unitSystem: UnitSystem;
   /** Whether a floor or cap changed this input or step. */

@@ -89,11 +89,13 @@ export function evaluate(calculator: Calculator, answers: Answers, unitSystem: U
   const band = scale.find(({ range }) => inRange(value, range));
   if (!band) throw new Error(`No band of ${calculator.id} holds`);
 
+  const inputs: Answers = Object.fromEntries(readings.map(({ use, given }) => [use.code, given]));
   const context: WarningContext = {
     scope,
     value,
     unitSystem,
     numberOf: (id) => Number(scope.get(id)),
+    storedOf: (code) => Number(inputs[code]),
     wasLimited: (id) =>
       [...readings.filter(({ use }) => use.code === id), ...steps.filter(({ step }) => step.id === id)]
         .flatMap(({ adjustments }) => adjustments)
@@ -107,7 +109,7 @@ export function evaluate(calculator: Calculator, answers: Answers, unitSystem: U
     scale,
     warnings: (calculator.warnings ?? []).filter(({ when }) => when?.(context) ?? true),
     figures: (calculator.figures ?? []).flatMap((id) => steps.filter(({ step }) => step.id === id)),
-    inputs: Object.fromEntries(readings.map(({ use, given }) => [use.code, given])),
+    inputs,
     readings,
     steps,
     scope,

@@ -1,14 +1,16 @@
-import type { QuestionCode } from '../inputs/questions';
+import { answersTo, type QuestionCode } from '../inputs/questions';
 import { holds } from './conditions';
-import type { Calculator } from './declaration';
+import type { Calculator, TableStep } from './declaration';
 
-/** The points that an answer earns by itself, for printing beside it. Undefined where that depends on more. */
+/**
+ * The points that an answer earns by itself, for printing beside it. Undefined unless every answer to the
+ * question picks a row of one table: vasopressors, say, replace a sub-score and add no fixed amount.
+ */
 export function pointsForAnswer(calculator: Calculator, code: QuestionCode, answer: boolean | string) {
-  const scope = new Map([[code, answer]]);
-  for (const step of calculator.steps) {
-    if (step.kind !== 'table') continue;
-    const row = step.rows.find(({ when }) => when && holds(when, scope));
-    if (row && step.subject === code) return row.points;
-  }
-  return undefined;
+  const rowFor = (step: TableStep, given: boolean | string) =>
+    step.rows.find(({ when }) => when && holds(when, new Map([[code, given]])));
+  const table = calculator.steps
+    .filter((step) => step.kind === 'table')
+    .find((step) => answersTo(code).every((given) => rowFor(step, given)));
+  return table && rowFor(table, answer)?.points;
 }

@@ -57,7 +57,8 @@ export const NUMBER_INPUTS = {
   bilirubinDay7: ANALYTES.bilirubin,
   urea48h: ANALYTES.urea,
   haematocrit48h: ANALYTES.haematocrit,
-  arterialPh: lab('', 6.5, 7.8),
+  // Not among the labs, so that a form shows it below the low pressure that reveals it.
+  arterialPh: measured('assessment', '', 6.5, 7.8),
   baseDeficit: lab('mEq/L', -30, 40, 'mmol/L'),
   bandForms: lab('%', 0, 100),
 

@@ -92,6 +92,11 @@ export const QUESTION_INPUTS = {
 
 export type QuestionCode = keyof typeof QUESTION_INPUTS;
 
+export function answersTo(code: QuestionCode): readonly (boolean | string)[] {
+  const input = QUESTION_INPUTS[code];
+  return input.kind === 'choice' ? input.options : [false, true];
+}
+
 /** A yes to `premise` is also a yes to `conclusion`, so a no to `conclusion` is a no to `premise`. */
 export const IMPLICATIONS: readonly { premise: QuestionCode; conclusion: QuestionCode }[] = [
   { premise: 'cirrhosis', conclusion: 'hepaticDisease' },

@@ -8,7 +8,12 @@ export interface ScoreSet {
 }
 
 function scoreSet(id: string, calculatorIds: string[]): ScoreSet {
-  return { id, calculators: calculatorIds.flatMap((calculatorId) => findCalculator(calculatorId) ?? []) };
+  const calculators = calculatorIds.map((calculatorId) => {
+    const calculator = findCalculator(calculatorId);
+    if (!calculator) throw new Error(`The set ${id} names an unknown calculator: ${calculatorId}`);
+    return calculator;
+  });
+  return { id, calculators };
 }
 
 export const SCORE_SETS: readonly ScoreSet[] = [

@@ -1,5 +1,6 @@
 import { ask, band, formula } from '../../engine/builders';
 import type { Calculator } from '../../engine/declaration';
+import { FIBROSIS_AGE_SOURCE, FIBROSIS_AGE_WARNINGS, UNDER_18 } from '../shared';
 
 export const fib4: Calculator = {
   id: 'fib-4',
@@ -10,7 +11,7 @@ export const fib4: Calculator = {
   sources: [
     'Sterling RK, Lissen E, Clumeck N, et al. Hepatology 2006;43:1317–1325. doi:10.1002/hep.21178. PMID 16729309.',
     'Shah AG, Lydecker A, Murray K, et al. Clin Gastroenterol Hepatol 2009;7(10):1104–1112. PMID 19523535.',
-    'McPherson S, Hardy T, Dufour JF, et al. Am J Gastroenterol 2017;112(5):740–751. PMID 27725647.',
+    FIBROSIS_AGE_SOURCE,
   ],
   pace: 'routine',
   inputs: [
@@ -25,9 +26,5 @@ export const fib4: Calculator = {
     band('indeterminate', 'caution', { from: 1.3, to: 2.67 }),
     band('high', 'danger', { above: 2.67 }),
   ],
-  warnings: [
-    { id: 'under-18', when: ({ numberOf }) => numberOf('age') < 18 },
-    { id: 'age-35-or-under', when: ({ numberOf }) => numberOf('age') >= 18 && numberOf('age') <= 35 },
-    { id: 'age-65-or-over', when: ({ numberOf }) => numberOf('age') >= 65 },
-  ],
+  warnings: [UNDER_18, ...FIBROSIS_AGE_WARNINGS],
 };

@@ -1,4 +1,5 @@
 export * from './calculators/catalogue';
+export * from './calculators/run-case';
 export * from './calculators/sets';
 export * from './engine/conditions';
 export * from './engine/declaration';

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/ui/screen';
+
+export default function TabRoute() {
+  return (
+    <Screen root title={useTranslation().t('common.tabs.protocols')}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export default { dialect: 'sqlite', schema: './src/data/schema/index.ts', out: './drizzle' };

@@ -1,0 +1,3 @@
+export * from './patients';
+export * from './recall';
+export * from './sessions';

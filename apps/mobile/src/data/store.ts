@@ -1,0 +1,64 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
+import type { Access } from '@/domain/entitlement';
+import { GatedError, isAllowed, type GatedAction } from '@/domain/gating';
+import type { SqlConnection, SqlValue } from '@/domain/sql-connection';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+export type Database = SqliteRemoteDatabase;
+
+/** Every read and write waits its turn on one connection. Calling `read` or `write` from inside either deadlocks. */
+export interface Store {
+  read<Result>(work: (db: Database) => PromiseLike<Result>): Promise<Result>;
+  /** One transaction: all of it is stored, or none. */
+  write<Result>(work: (db: Database) => PromiseLike<Result>): Promise<Result>;
+  /** Throws `GatedError` unless the subscription allows the action. */
+  require(action: GatedAction): void;
+  /** UTC, in ISO form. */
+  now(): string;
+  today(): CalendarDate;
+  newId(): string;
+  close(): Promise<void>;
+}
+
+export interface StoreEnvironment {
+  access(): Access;
+  clock(): Date;
+  newId(): string;
+}
+
+export async function openStore(connection: SqlConnection, environment: StoreEnvironment): Promise<Store> {
+  await connection.query('PRAGMA foreign_keys = ON');
+  await connection.query('PRAGMA secure_delete = ON');
+  await migrate(connection);
+
+  const db = drizzle(async (statement, parameters: SqlValue[], method) => {
+    const rows = await connection.query(statement, parameters);
+    // For a single row Drizzle wants the row itself, or undefined, which its types leave out.
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+
+  let queue: Promise<unknown> = Promise.resolve();
+  function enqueue<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    const result = queue.then(work).catch((error: unknown) => {
+      // Drizzle's own error quotes the parameters, which are patient data.
+      throw error instanceof DrizzleQueryError ? error.cause : error;
+    });
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (work) => enqueue(() => work(db)),
+    write: (work) => enqueue(() => inTransaction(connection, async () => work(db))),
+    require(action) {
+      if (!isAllowed(environment.access(), action)) throw new GatedError(action.kind);
+    },
+    now: () => environment.clock().toISOString(),
+    today: () => toCalendarDate(environment.clock()),
+    newId: environment.newId,
+    close: () => enqueue(() => connection.close()),
+  };
+}

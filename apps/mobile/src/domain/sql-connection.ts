@@ -1,0 +1,16 @@
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection. Rows come back as arrays, in column order. */
+export interface SqlConnection {
+  query(statement: string, parameters?: SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}
+
+export type OpenProblem = 'other-tab' | 'key-unreadable' | 'key-lost' | 'unprotected' | 'newer-version';
+
+/** The store could not be opened, and nothing in it was changed. */
+export class OpenError extends Error {
+  constructor(readonly problem: OpenProblem) {
+    super(`The store was not opened: ${problem}`);
+  }
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TabBar, TABS } from './tab-bar';
+
+/** Screens draw their own header, so that the lock can hide it with the rest. */
+export function StackNavigator() {
+  return <Stack screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={`(${name})`} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { Button } from './button';
+import { layout } from './layout';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface Question {
+  title: string;
+  message: string;
+  confirm: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+const useQuestion = create<{ open?: Question & { answer: (confirmed: boolean) => void } }>(() => ({}));
+
+/** Resolves true only if the user confirms. */
+export function confirm(question: Question): Promise<boolean> {
+  useQuestion.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useQuestion.setState({ open: undefined });
+      resolve(confirmed);
+    };
+    useQuestion.setState({ open: { ...question, answer } });
+  });
+}
+
+export function ConfirmHost() {
+  const { t } = useTranslation();
+  const { open } = useQuestion();
+  if (!open) return null;
+  return (
+    <Sheet title={open.title} onClose={() => open.answer(false)}>
+      <Text>{open.message}</Text>
+      <View style={[layout.wrap, styles.actions]}>
+        <Button
+          kind="plain"
+          label={open.cancel ?? t('common.cancel')}
+          onPress={() => open.answer(false)}
+          testID="confirm-no"
+        />
+        <Button
+          kind={open.destructive ? 'destructive' : 'primary'}
+          label={open.confirm}
+          onPress={() => open.answer(true)}
+          testID="confirm-yes"
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });

@@ -1,0 +1,46 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { ConfirmHost } from './confirm';
+import { useColors, useIsDark } from './theme';
+import { ToastHost } from './toast';
+
+/** Hands our one theme to Paper and to the navigators, and hosts the dialogs and the toast. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  const dark = useIsDark();
+  const colors = useColors();
+  const themes = useMemo(() => {
+    const paper = dark ? MD3DarkTheme : MD3LightTheme;
+    const shared = { primary: colors.brand, background: colors.ground };
+    return {
+      navigation: {
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, ...shared, card: colors.ground },
+      },
+      paper: {
+        ...paper,
+        colors: {
+          ...paper.colors,
+          ...shared,
+          onPrimary: colors.onBrand,
+          surface: colors.card,
+          onSurface: colors.text,
+          surfaceVariant: colors.line,
+          outline: colors.outline,
+          backdrop: colors.scrim,
+        },
+      },
+    };
+  }, [dark, colors]);
+
+  return (
+    <ThemeProvider value={themes.navigation}>
+      <PaperProvider theme={themes.paper}>
+        {children}
+        <ConfirmHost />
+        <ToastHost />
+      </PaperProvider>
+    </ThemeProvider>
+  );
+}

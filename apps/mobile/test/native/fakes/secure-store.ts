@@ -1,0 +1,5 @@
+export const WHEN_UNLOCKED_THIS_DEVICE_ONLY = 'when-unlocked-this-device-only';
+export const keychain = new Map();
+
+export const getItemAsync = async (name) => keychain.get(name) ?? null;
+export const setItemAsync = async (name, value) => void keychain.set(name, value);

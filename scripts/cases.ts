@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { runCalculatorCase } from '@gi/clinical';
+import { isSurveillanceCase, runSurveillanceCase } from '@gi/clinical/surveillance';
 
 const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
@@ -16,7 +17,7 @@ function readCases(file: string): unknown[] {
 
 function runCase(entry: unknown): object {
   try {
-    return runCalculatorCase(entry);
+    return isSurveillanceCase(entry) ? runSurveillanceCase(entry) : runCalculatorCase(entry);
   } catch (error) {
     return { error: messageOf(error) };
   }

@@ -83,8 +83,9 @@ CREATE TABLE `follow_up_plans` (
 );
 --> statement-breakpoint
 CREATE INDEX `follow_up_plans_by_patient` ON `follow_up_plans` (`patient_id`,`status`,`due_date`);--> statement-breakpoint
-CREATE INDEX `follow_up_plans_by_assessment` ON `follow_up_plans` (`assessment_id`);--> statement-breakpoint
-CREATE INDEX `follow_up_plans_by_due_date` ON `follow_up_plans` (`status`,`due_date`,`lead_days`);--> statement-breakpoint
+CREATE UNIQUE INDEX `follow_up_plans_by_assessment` ON `follow_up_plans` (`assessment_id`);--> statement-breakpoint
+CREATE INDEX `follow_up_plans_by_due_date` ON `follow_up_plans` (`status`,`due_date`);--> statement-breakpoint
+CREATE INDEX `follow_up_plans_by_lead` ON `follow_up_plans` (`status`,`lead_days`,`due_date`);--> statement-breakpoint
 CREATE TABLE `audit_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,

@@ -9,11 +9,11 @@ import { findCalculator } from './catalogue';
 
 export type CaseError = { error: string };
 
-function isRecord(value: unknown): value is Record<string, unknown> {
+export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-const quoted = (value: unknown) => JSON.stringify(value) ?? 'none given';
+export const quoted = (value: unknown) => JSON.stringify(value) ?? 'none given';
 
 function toAnswers(inputs: Record<string, unknown>, system: UnitSystem): Answers {
   // As on screen, the one answer that has a default.

@@ -1,4 +1,5 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { GuidelineColumn, Polyp } from '@gi/clinical/surveillance';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { ownedByPatient } from './patients';
 
 export const assessments = sqliteTable(
@@ -8,10 +9,10 @@ export const assessments = sqliteTable(
     procedureDate: text('procedure_date').notNull(),
     prepAdequate: integer('prep_adequate', { mode: 'boolean' }).notNull(),
     complete: integer('complete', { mode: 'boolean' }).notNull(),
-    polyps: text('polyps', { mode: 'json' }).notNull(),
+    polyps: text('polyps', { mode: 'json' }).$type<Polyp[]>().notNull(),
     /** Each guideline's column as it was assessed: kind, months, deciding rules and notes. */
-    usmstf: text('usmstf', { mode: 'json' }).notNull(),
-    esge: text('esge', { mode: 'json' }).notNull(),
+    usmstf: text('usmstf', { mode: 'json' }).$type<GuidelineColumn>().notNull(),
+    esge: text('esge', { mode: 'json' }).$type<GuidelineColumn>().notNull(),
     differs: integer('differs', { mode: 'boolean' }).notNull(),
     rulesVersion: text('rules_version').notNull(),
     createdAt: text('created_at').notNull(),
@@ -36,8 +37,9 @@ export const followUpPlans = sqliteTable(
   },
   (table) => [
     index('follow_up_plans_by_patient').on(table.patientId, table.status, table.dueDate),
-    index('follow_up_plans_by_assessment').on(table.assessmentId),
-    index('follow_up_plans_by_due_date').on(table.status, table.dueDate, table.leadDays),
+    uniqueIndex('follow_up_plans_by_assessment').on(table.assessmentId),
+    index('follow_up_plans_by_due_date').on(table.status, table.dueDate),
+    index('follow_up_plans_by_lead').on(table.status, table.leadDays, table.dueDate),
   ],
 );
 

@@ -1,10 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
-
-export default function TabRoute() {
-  return (
-    <Screen root title={useTranslation().t('common.tabs.calculators')}>
-      {null}
-    </Screen>
-  );
-}
+export { CatalogueScreen as default } from '@/features/calculators/catalogue-screen';

@@ -1,0 +1,1 @@
+export { CalculatorRoute as default } from '@/features/calculators/calculator-routes';

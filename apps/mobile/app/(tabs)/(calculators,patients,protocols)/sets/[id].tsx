@@ -1,0 +1,1 @@
+export { ScoreSetRoute as default } from '@/features/calculators/calculator-routes';

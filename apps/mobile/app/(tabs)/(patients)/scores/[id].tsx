@@ -1,0 +1,1 @@
+export { SavedScoreScreen as default } from '@/features/scores/saved-score-screen';

@@ -1,0 +1,72 @@
+import type { Score } from '@gi/clinical';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendar';
+import type { LabSources, LabValues } from '@/domain/lab-source';
+import { sourcesOf } from '@/domain/scoring/draft';
+import { saveProblem } from '@/domain/scoring/form';
+import { labsChanged } from './labs-changed';
+import { freePatientId, writeForPatient } from './patients';
+import { labPanels, scores } from './schema';
+import type { Store } from './store';
+
+export interface ScoresToSave {
+  patientId: string;
+  asOf: CalendarDate;
+  /** Saving under an id that exists replaces that score. */
+  scores: { id: string; score: Score }[];
+  sources: LabSources;
+  /** Typed labs, stored as a panel of the same date. */
+  panel?: { id: string; values: LabValues };
+}
+
+/** Stores every score, and the panel, in one transaction. */
+export function saveScores(store: Store, { patientId, asOf, sources, panel, ...batch }: ScoresToSave) {
+  return writeForPatient(store, { patientId, date: asOf }, async (db, patient) => {
+    const forFreePatient = (await freePatientId(db)) === patientId;
+    const now = store.now();
+    for (const { id, score } of batch.scores) {
+      const { calculator, inputs } = score;
+      store.require({ kind: 'save-score', tier: calculator.tier, forFreePatient });
+      const problem = saveProblem(inputs, asOf, patient, store.today());
+      if (problem) throw new Error(`The score was refused: ${problem}`);
+      const fields = {
+        calculatorId: calculator.id,
+        calculatorVersion: calculator.version,
+        inputs,
+        sources: Object.fromEntries(sourcesOf({ sources }).filter(([code]) => code in inputs)),
+        result: score.value,
+        band: score.band.id,
+        asOf,
+        computedAt: now,
+      };
+      await db
+        .insert(scores)
+        .values({ id, patientId, ...fields })
+        .onConflictDoUpdate({ target: scores.id, set: fields });
+    }
+    if (panel) await db.insert(labPanels).values({ ...panel, patientId, date: asOf, createdAt: now });
+  });
+}
+
+export async function getScore(store: Store, id: string) {
+  const columns = { ...getTableColumns(scores), labsChanged };
+  return (await store.read((db) => db.select(columns).from(scores).where(eq(scores.id, id)).get())) ?? null;
+}
+
+export async function deleteScore(store: Store, id: string): Promise<void> {
+  await store.write((db) => db.delete(scores).where(eq(scores.id, id)));
+}
+
+export async function wasOnDialysis(store: Store, patientId: string): Promise<boolean> {
+  const dialysis = sql<number>`${scores.inputs} ->> 'dialysis'`;
+  const last = await store.read((db) =>
+    db
+      .select({ dialysis })
+      .from(scores)
+      .where(and(eq(scores.patientId, patientId), sql`${dialysis} is not null`))
+      .orderBy(desc(scores.asOf), desc(scores.computedAt))
+      .limit(1)
+      .get(),
+  );
+  return last?.dialysis === 1;
+}

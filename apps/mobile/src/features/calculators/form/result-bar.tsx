@@ -1,0 +1,107 @@
+import type { Score } from '@gi/clinical';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import type { ClinicalText } from '@/i18n/clinical-text';
+import { Button } from '@/ui/button';
+import { layout } from '@/ui/layout';
+import { Badge, InlineError } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { TOUCH_TARGET } from '@/ui/theme';
+import { headline } from '../result/copy-line';
+import { ResultValue } from '../result/result-card';
+import { pendingText } from './pending-text';
+import { saveProblemText } from './save-options';
+import type { Saving } from './use-save-scores';
+import type { ScoreForm } from './use-score-form';
+
+/** Long enough that a number is announced once it is typed, and not at each digit. */
+const ANNOUNCE_AFTER_MS = 800;
+
+/** Android and browsers announce a live region by themselves; iOS has none. */
+function useIosAnnouncement(announcement: string) {
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !announcement) return;
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(announcement),
+      ANNOUNCE_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [announcement]);
+}
+
+function SetValues({ scores, text }: { scores: Score[]; text: ClinicalText }) {
+  return (
+    <View style={styles.values}>
+      {scores.map(({ calculator, value, band }) => (
+        <Text key={calculator.id} variant="caption">
+          {`${text.name(calculator, band.id)}\u00a0`}
+          <Text variant="number" testID={`result-value-${calculator.id}`}>
+            {text.result(calculator, value)}
+          </Text>
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  scoreForm: ScoreForm;
+  saving: Saving;
+  isSet: boolean;
+  onShowResults: () => void;
+  onSave: () => void;
+}
+
+/** The live result, or what it still needs. It stays in view above the keyboard. */
+export function ResultBar({ scoreForm: { form, text }, saving, isSet, onShowResults, onSave }: Props) {
+  const { scores } = saving;
+  const pending = pendingText(form.outcomes, form, text);
+  const single = isSet ? undefined : scores[0];
+  const warning = scores.some(({ warnings }) => warnings.some(({ when }) => when)) && (
+    <Badge tone="caution" icon="warning" text={text.t('scoring.form.hasWarning')} />
+  );
+  useIosAnnouncement(scores.map((score) => headline(score, text)).join('. '));
+
+  return (
+    <>
+      <InlineError text={saveProblemText(form, text)} testID="save-problem" />
+      <View style={layout.row}>
+        <TouchableRipple role="button" onPress={onShowResults} style={styles.result} testID="result-bar">
+          <View aria-live="polite" style={layout.tight}>
+            {single ? (
+              <ResultValue {...single} text={text} testID="result-value">
+                {warning}
+              </ResultValue>
+            ) : (
+              <>
+                <SetValues scores={scores} text={text} />
+                {warning}
+              </>
+            )}
+            {pending ? (
+              <Text variant="caption" testID="result-pending">
+                {pending}
+              </Text>
+            ) : null}
+          </View>
+        </TouchableRipple>
+        {scores.length > 0 && (
+          <Button
+            label={text.t(saving.allSaved ? 'scoring.save.saved' : 'scoring.save.toPatient')}
+            onPress={onSave}
+            disabled={!saving.canSave}
+            style={styles.save}
+            testID="save-score"
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  save: { maxWidth: '42%' },
+});

@@ -26,13 +26,13 @@ export function comparePanels(a: Panel, b: Panel): number {
 /** The fields that one date's labs may fill. A calculator that compares dates offers only its latest. */
 export function latestFillMap(calculators: readonly Calculator[]): FillMap {
   return Object.fromEntries(
-    calculators.flatMap(({ inputs, timepoints }) =>
+    calculators.flatMap(({ inputs, timepoints }): [string, AnalyteCode][] =>
       timepoints
         ? Object.entries(timepoints.find(({ isLatest }) => isLatest)?.fills ?? {})
         : inputs
             .map(({ code }) => code)
             .filter(isAnalyte)
-            .map((code) => [code, code] as const),
+            .map((code) => [code, code]),
     ),
   );
 }

@@ -2,10 +2,18 @@ import { and, asc, desc, eq, ne, sql } from 'drizzle-orm';
 import { clinicalDateProblem, type CalendarDate } from '@/domain/calendar';
 import { patientSchema, type PatientDraft } from '@/domain/patient';
 import { foldText } from '@/domain/search-text';
-import { patients, type Patient } from './schema';
+import { PAGE_SIZE } from './paging';
+import {
+  assessments,
+  encounters,
+  followUpPlans,
+  labPanels,
+  patients,
+  protocolSessions,
+  scores,
+  type Patient,
+} from './schema';
 import type { Database, Store } from './store';
-
-export const PATIENT_PAGE_SIZE = 30;
 
 const ORDERS = {
   activity: [desc(patients.lastActivityAt), desc(patients.labelKey)],
@@ -30,10 +38,12 @@ export function listPatients(store: Store, search: string, order: PatientOrder, 
       // `instr` has no wildcards, so % and _ are just text.
       .where(key ? sql`instr(${patients.labelKey}, ${key}) > 0` : undefined)
       .orderBy(...ORDERS[order])
-      .limit(PATIENT_PAGE_SIZE)
+      .limit(PAGE_SIZE)
       .offset(offset),
   );
 }
+
+export type ListedPatient = Awaited<ReturnType<typeof listPatients>>[number];
 
 export async function getPatient(store: Store, id: string): Promise<Patient | null> {
   return (await store.read((db) => db.select().from(patients).where(eq(patients.id, id)).get())) ?? null;
@@ -58,12 +68,41 @@ export async function isLabelTaken(store: Store, label: string, exceptId: string
   return rows.length > 0;
 }
 
+/** A year of birth cannot be later than this. Null for a patient with no dated record. */
+export async function earliestRecordDate(db: Database, id: string): Promise<CalendarDate | null> {
+  const [earliest] = await db.get<[CalendarDate | null]>(sql`select min(date) from (
+    select min(date) as date from encounters where patient_id = ${id}
+    union all select min(date) from lab_panels where patient_id = ${id}
+    union all select min(as_of) from scores where patient_id = ${id}
+    union all select min(procedure_date) from assessments where patient_id = ${id})`);
+  return earliest;
+}
+
+const RECORD_TABLES = { encounters, labPanels, scores, assessments, followUpPlans, protocolSessions };
+export type RecordKind = keyof typeof RECORD_TABLES;
+
+/** How many records of each kind would go with the patient. */
+export function countRecords(store: Store, id: string) {
+  return store.read(async (db) => {
+    const counts: { kind: RecordKind; number: number }[] = [];
+    for (const [kind, table] of Object.entries(RECORD_TABLES)) {
+      counts.push({ kind: kind as RecordKind, number: await db.$count(table, eq(table.patientId, id)) });
+    }
+    return counts;
+  });
+}
+
+/** The foreign keys take every record of theirs along. */
+export async function deletePatient(store: Store, id: string): Promise<void> {
+  await store.write((db) => db.delete(patients).where(eq(patients.id, id)));
+}
+
 /** Adds the patient with this id or changes them, so saving the same form twice makes one record. */
 export async function savePatient(store: Store, id: string, draft: PatientDraft): Promise<void> {
-  const fields = patientSchema(store.today()).parse(draft);
-  const now = store.now();
-  const changes = { ...fields, labelKey: foldText(fields.label), updatedAt: now, lastActivityAt: now };
   await store.write(async (db) => {
+    const fields = patientSchema(store.today(), await earliestRecordDate(db, id)).parse(draft);
+    const now = store.now();
+    const changes = { ...fields, labelKey: foldText(fields.label), updatedAt: now, lastActivityAt: now };
     const updated = await db
       .update(patients)
       .set(changes)
@@ -95,4 +134,10 @@ export function writeForPatient<Result>(
     if (problem) throw new Error(`The date was refused: ${problem}`);
     return work(db, patient);
   });
+}
+
+/** Names one record of one patient, so that a link cannot show it under another's label. */
+export interface RecordKey {
+  id: string;
+  patientId: string;
 }

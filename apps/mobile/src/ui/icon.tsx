@@ -1,4 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bed from 'lucide-react-native/icons/bed';
 import Bell from 'lucide-react-native/icons/bell';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -6,12 +7,14 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
@@ -19,11 +22,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
@@ -36,6 +41,7 @@ const ICONS = {
   add: Plus,
   back: ArrowLeft,
   forward: ChevronRight,
+  previous: ChevronLeft,
   expand: ChevronDown,
   collapse: ChevronUp,
   close: X,
@@ -55,6 +61,10 @@ const ICONS = {
   protocol: ClipboardList,
   settings: Settings,
   lab: FlaskConical,
+  clinic: Stethoscope,
+  endoscopy: ScanEye,
+  admission: Bed,
+  note: FileText,
   trend: ChartLine,
   calendar: Calendar,
   reminder: Bell,

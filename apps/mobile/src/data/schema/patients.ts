@@ -1,6 +1,7 @@
 import type { Answers } from '@gi/clinical';
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { ENCOUNTER_TYPES } from '../../domain/encounter';
 import type { LabSources, LabValues } from '../../domain/lab-source';
 
 export const patients = sqliteTable(
@@ -44,7 +45,7 @@ export const encounters = sqliteTable(
   {
     ...ownedByPatient(),
     date: text('date').notNull(),
-    type: text('type', { enum: ['clinic', 'endoscopy', 'admission', 'other'] }).notNull(),
+    type: text('type', { enum: ENCOUNTER_TYPES }).notNull(),
     note: text('note').notNull(),
     createdAt: text('created_at').notNull(),
   },

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isLabelTaken, savePatient } from '@/data/patients';
-import { toCalendarDate } from '@/domain/calendar';
+import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
 import { patientSchema, SEXES, type PatientDraft } from '@/domain/patient';
 import { foldText } from '@/domain/search-text';
 import { useWrite } from '@/features/shared/use-write';
@@ -15,12 +15,19 @@ import { TextField } from '@/ui/text-field';
 const FIELD_ORDER = ['label', 'birthYear'];
 
 /** The form of the patient with this id, whether or not they exist yet. */
-export function usePatientForm(id: string, initial: Partial<PatientDraft>, onSaved: () => void) {
+export function usePatientForm(
+  id: string,
+  initial: Partial<PatientDraft>,
+  onSaved: () => void,
+  earliestRecord?: CalendarDate | null,
+) {
   const { t } = useTranslation();
   const { write, busy } = useWrite();
   const form = useForm<PatientDraft>({
     defaultValues: { label: '', birthYear: '', notes: '', ...initial },
-    resolver: zodResolver(patientSchema(toCalendarDate(new Date())), undefined, { raw: true }),
+    resolver: zodResolver(patientSchema(toCalendarDate(new Date()), earliestRecord), undefined, {
+      raw: true,
+    }),
   });
 
   const submit = form.handleSubmit(async (draft) => {

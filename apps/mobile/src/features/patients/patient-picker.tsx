@@ -2,7 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPatients, PATIENT_PAGE_SIZE } from '@/data/patients';
+import { PAGE_SIZE } from '@/data/paging';
+import { listPatients } from '@/data/patients';
 import { currentStore } from '@/data/workspace';
 import { newId } from '@/device/ids';
 import type { PatientDraft } from '@/domain/patient';
@@ -87,9 +88,7 @@ export function PatientPicker({ onPick, onClose, known = {} }: Props) {
           />
         ))}
       </Card>
-      {matches.data?.length === PATIENT_PAGE_SIZE && (
-        <Text variant="caption">{t('common.patient.more')}</Text>
-      )}
+      {matches.data?.length === PAGE_SIZE && <Text variant="caption">{t('common.patient.more')}</Text>}
     </Sheet>
   );
 }

@@ -1,10 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
-
-export default function TabRoute() {
-  return (
-    <Screen root title={useTranslation().t('common.tabs.patients')}>
-      {null}
-    </Screen>
-  );
-}
+export { PatientListScreen as default } from '@/features/patients/patient-list-screen';

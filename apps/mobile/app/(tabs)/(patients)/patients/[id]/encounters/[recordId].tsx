@@ -1,0 +1,1 @@
+export { EncounterEditorScreen as default } from '@/features/encounters/encounter-editor-screen';

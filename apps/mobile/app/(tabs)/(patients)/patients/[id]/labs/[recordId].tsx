@@ -1,0 +1,1 @@
+export { PanelEditorScreen as default } from '@/features/labs/panel-editor-screen';

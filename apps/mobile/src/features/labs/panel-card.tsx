@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import type { LabPanel } from '@/data/schema';
+import { useUnitSystem } from '@/data/settings';
+import { listValues } from '@/domain/lab-panel';
+import { ListCard } from '@/features/patients/list-card';
+import { useClinicalText } from '@/i18n/clinical-text';
+import { Row } from '@/ui/card';
+import { Text } from '@/ui/text';
+
+export function PanelCard({ panel }: { panel: LabPanel }) {
+  const text = useClinicalText(useUnitSystem());
+  return (
+    <ListCard>
+      <Row
+        title={[text.format.date(panel.date), panel.time].filter(Boolean).join(' · ')}
+        onPress={() => router.navigate(`/patients/${panel.patientId}/labs/${panel.id}`)}
+        testID="panel-row"
+      >
+        <View style={styles.values}>
+          {listValues(panel.values).map(({ code, value }) => (
+            <View key={code} style={styles.value}>
+              <Text variant="caption">{text.label(code)}</Text>
+              <Text variant="number" testID={`value-${code}`}>
+                {text.answer(code, value)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Row>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, paddingTop: 4 },
+  value: { minWidth: '50%', maxWidth: '100%', paddingRight: 8 },
+});

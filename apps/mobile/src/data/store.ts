@@ -3,17 +3,20 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
 import type { Access } from '@/domain/entitlement';
 import { GatedError, isAllowed, type GatedAction } from '@/domain/gating';
-import type { SqlConnection, SqlValue } from '@/domain/sql-connection';
+import { applyPragmas, type SqlConnection, type SqlValue } from '@/domain/sql-connection';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
 
 export type Database = SqliteRemoteDatabase;
 
+/** `connection` is for bulk work, where building each statement with Drizzle would cost more than running it. */
+type Work<Result> = (db: Database, connection: SqlConnection) => PromiseLike<Result>;
+
 /** Every read and write waits its turn on one connection. Calling `read` or `write` from inside either deadlocks. */
 export interface Store {
-  read<Result>(work: (db: Database) => PromiseLike<Result>): Promise<Result>;
+  read<Result>(work: Work<Result>): Promise<Result>;
   /** One transaction: all of it is stored, or none. */
-  write<Result>(work: (db: Database) => PromiseLike<Result>): Promise<Result>;
+  write<Result>(work: Work<Result>): Promise<Result>;
   /** Throws `GatedError` unless the subscription allows the action. */
   require(action: GatedAction): void;
   /** UTC, in ISO form. */
@@ -30,8 +33,7 @@ export interface StoreEnvironment {
 }
 
 export async function openStore(connection: SqlConnection, environment: StoreEnvironment): Promise<Store> {
-  await connection.query('PRAGMA foreign_keys = ON');
-  await connection.query('PRAGMA secure_delete = ON');
+  await applyPragmas(connection);
   await migrate(connection);
 
   const db = drizzle(async (statement, parameters: SqlValue[], method) => {
@@ -51,8 +53,8 @@ export async function openStore(connection: SqlConnection, environment: StoreEnv
   }
 
   return {
-    read: (work) => enqueue(() => work(db)),
-    write: (work) => enqueue(() => inTransaction(connection, async () => work(db))),
+    read: (work) => enqueue(() => work(db, connection)),
+    write: (work) => enqueue(() => inTransaction(connection, async () => work(db, connection))),
     require(action) {
       if (!isAllowed(environment.access(), action)) throw new GatedError(action.kind);
     },

@@ -6,6 +6,12 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
+/** SQLite forgets these with each connection. */
+export async function applyPragmas(connection: SqlConnection): Promise<void> {
+  await connection.query('PRAGMA foreign_keys = ON');
+  await connection.query('PRAGMA secure_delete = ON');
+}
+
 export type OpenProblem = 'other-tab' | 'key-unreadable' | 'key-lost' | 'unprotected' | 'newer-version';
 
 /** The store could not be opened, and nothing in it was changed. */

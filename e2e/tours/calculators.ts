@@ -48,6 +48,7 @@ export async function tour(page, { language, stop }) {
   await tap(page, 'set-result-child-pugh');
   await stop('cirrhosis-set');
   await tap(page, 'save-score');
+  await byId(page, 'toast').waitFor();
 
   await openCalculator(page, 'clif-c-aclf');
   await answer(page, {
@@ -73,6 +74,6 @@ export async function tour(page, { language, stop }) {
   await byId(page, 'prefill-admission').waitFor();
   await stop('two-dates');
   await tap(page, 'prefill-admission');
-  await byId(page, 'panel-choice').waitFor();
+  await byId(page, 'panel-choice').first().waitFor();
   await stop('choose-panel');
 }

@@ -18,7 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { inputKey, inputLabelKeys } from './clinical-keys';
 import { formatFor } from './format';
 
-function createClinicalText(i18n: I18n, language: string, system: UnitSystem) {
+export function createClinicalText(i18n: I18n, language: string, system: UnitSystem) {
   const t = i18n.getFixedT(language);
   const format = formatFor(language);
 

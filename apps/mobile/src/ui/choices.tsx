@@ -93,7 +93,7 @@ const useStyles = themedStyles((colors) => ({
   stacked: { gap: 6 },
   option: {
     flexGrow: 1,
-    minWidth: 60,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

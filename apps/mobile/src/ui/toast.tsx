@@ -1,5 +1,5 @@
 import { use, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,16 +9,19 @@ import { Text } from './text';
 import { RADIUS, themedStyles, useColors } from './theme';
 
 const SHOWN_MS = 4000;
-const HEADER_HEIGHT = 60;
+/** Clears the tab bar and a screen's footer. */
+const RAISED_BY = 136;
 
 const useToast = create<{ shown?: { text: string } }>(() => ({}));
 
 export function toast(text: string): void {
+  // The keyboard would cover it.
+  Keyboard.dismiss();
   useToast.setState({ shown: { text } });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-/** Under the header, where neither the keyboard nor the result bar is. It never takes a tap. */
+/** It never takes a tap. */
 export function ToastHost() {
   const { shown } = useToast();
   const styles = useStyles();
@@ -37,7 +40,7 @@ export function ToastHost() {
     <Portal>
       <Animated.View
         entering={FadeIn.duration(120)}
-        style={[styles.place, { top: insets.top + HEADER_HEIGHT }]}
+        style={[styles.place, { bottom: insets.bottom + RAISED_BY }]}
       >
         <View role="status" style={styles.toast} testID="toast">
           <Text color={colors.ground}>{shown.text}</Text>

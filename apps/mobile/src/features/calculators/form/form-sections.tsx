@@ -74,16 +74,31 @@ export function FormSections({ scoreForm }: { scoreForm: ScoreForm }) {
     );
   }
 
+  const rowsOf = (shown: Field[]) => [
+    ...shown.map(renderField),
+    lastFinding && shown.includes(lastFinding) && (
+      <Button
+        key="no-to-rest"
+        kind="secondary"
+        label={text.t('scoring.form.noToRest')}
+        onPress={() => answerNo(form.openFindings)}
+        style={styles.noToRest}
+        testID="no-to-rest"
+      />
+    ),
+  ];
+
+  // Without headings, a short form fits on one screen.
+  if (calculators.length === 1 && !calculators[0]?.sections) return <Card divided>{rowsOf(fields)}</Card>;
+
   return (
     <>
-      {calculators.some(({ sections }) => sections) && (
-        <View style={layout.row} testID="form-progress">
-          <Text variant="numberSmall">{overall.label}</Text>
-          <View style={layout.fill} aria-hidden>
-            <ProgressBar animatedValue={overall.share} style={styles.progress} />
-          </View>
+      <View style={layout.row} testID="form-progress">
+        <Text variant="numberSmall">{overall.label}</Text>
+        <View style={layout.fill} aria-hidden>
+          <ProgressBar animatedValue={overall.share} style={styles.progress} />
         </View>
-      )}
+      </View>
       {form.sections.map(({ id, fields }) => (
         <Card key={id} divided>
           <FoldHeader
@@ -95,16 +110,7 @@ export function FormSections({ scoreForm }: { scoreForm: ScoreForm }) {
             onToggle={() => setFolded({ ...folded, [id]: !folded[id] })}
             testID={`form-section-${id}`}
           />
-          {!folded[id] && fields.map(renderField)}
-          {!folded[id] && lastFinding && fields.includes(lastFinding) && (
-            <Button
-              kind="secondary"
-              label={text.t('scoring.form.noToRest')}
-              onPress={() => answerNo(form.openFindings)}
-              style={styles.noToRest}
-              testID="no-to-rest"
-            />
-          )}
+          {!folded[id] && rowsOf(fields)}
         </Card>
       ))}
     </>

@@ -17,6 +17,7 @@ import {
   type StepResult,
   type TableStep,
   type TotalStep,
+  type WorkedFormula,
 } from '@gi/clinical';
 import type { ClinicalText } from '@/i18n/clinical-text';
 import { conditionText, stepLabel } from './condition-text';
@@ -55,33 +56,37 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
 
   function boundRules({ decimals, floor, cap }: Bounds): string[] {
     return present([
-      decimals !== undefined && t('scoring.working.roundedToStep', { step: number(10 ** -decimals) }),
+      decimals === 0 && t('scoring.working.roundedToWhole'),
+      decimals ? t('scoring.working.roundedToStep', { step: number(10 ** -decimals) }) : undefined,
       floor !== undefined && t('scoring.working.atLeast', { value: number(floor) }),
       cap !== undefined && t('scoring.working.atMost', { value: number(cap) }),
     ]);
   }
 
-  function adjustmentText({ kind, from, to }: Adjustment, label: string, condition?: string): string {
-    // Enough decimals to show which side of a half the value fell on.
-    const places =
-      Math.abs(roundTo(from, WORKING_DECIMALS) - from) > 0 && /5$/.test(number(from)) ? 7 : WORKING_DECIMALS;
-    const limit =
-      kind !== 'rounded' && Number.isInteger(to) && !Number.isInteger(from)
-        ? format.number(to, 1)
-        : number(to);
-    return t(`scoring.working.${kind}`, {
-      label,
-      condition,
-      from: format.number(roundTo(from, places)),
-      to: limit,
-    });
+  function adjustmentText(
+    { kind, from, to }: Adjustment,
+    { decimals = 0 }: Bounds,
+    label: string,
+    condition?: string,
+  ) {
+    // Enough decimals to show that the value was changed, and on which side of a half it fell.
+    const explains = (shown: number) =>
+      shown !== to && (kind !== 'rounded' || roundTo(shown, decimals) === to);
+    const before = [decimals + 2, decimals + 4].map((places) => roundTo(from, places)).find(explains) ?? from;
+    const limit = kind !== 'rounded' && Number.isInteger(to) && !Number.isInteger(before);
+    const after = format.number(to, limit ? 1 : kind === 'rounded' ? decimals : undefined);
+    return t(`scoring.working.${kind}`, { label, condition, from: format.number(before), to: after });
   }
 
   function inputLine(use: InputUse): Line[] {
     const { code, symbol, home = 'SI', override } = use;
     const reading = score?.readings.find((each) => each.use === use);
-    if (!isNumberCode(code))
-      return reading ? [{ text: text.label(code), value: text.answer(code, reading.given) }] : [];
+    if (!isNumberCode(code)) {
+      const hasOwnTable = calculator.steps.some(({ subject }) => subject === code);
+      return reading && !hasOwnTable
+        ? [{ text: text.label(code), value: text.answer(code, reading.given) }]
+        : [];
+    }
     const condition = override && inWords(override.when);
     const rules = present([
       ...boundRules(use),
@@ -109,7 +114,7 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
         text: symbol && symbol !== label ? `${symbol} = ${label}` : label,
         value: reading ? text.answer(code, reading.given) : text.unit(code, converted ? home : text.system),
         detail: present([conversion, ...rules]).join(' · ') || undefined,
-        adjustments: reading?.adjustments.map((each) => adjustmentText(each, homeLabel, condition)),
+        adjustments: reading?.adjustments.map((each) => adjustmentText(each, use, homeLabel, condition)),
       },
     ];
   }
@@ -135,8 +140,7 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
     return present([symbol && `${symbol} =`, sum.join('\n')]).join('\n');
   }
 
-  function formulaLines(step: FormulaStep, result?: StepResult): Line[] {
-    const worked = result && score && workFormula(result, score);
+  function formulaLines(step: FormulaStep, worked?: WorkedFormula): Line[] {
     if (!worked) return [];
     const terms = worked.terms.map(({ index, substituted, contribution }) => ({
       text: format.decimalsIn(substituted),
@@ -175,6 +179,7 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
     const result = score?.steps.find((each) => each.step === step);
     if (score && !result) return [];
     const label = stepLabel(calculator, step, text);
+    const worked = result && score && workFormula(result, score);
     const overlapping =
       step.kind === 'table' &&
       step.rows.some(({ when }) => when?.kind === 'any' || !when) &&
@@ -195,9 +200,16 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
           step.kind === 'table'
             ? tableLines(step, result)
             : step.kind === 'formula'
-              ? formulaLines(step, result)
+              ? formulaLines(step, worked)
               : totalLines(step, result),
-        adjustments: result?.adjustments.map((each) => adjustmentText(each, label)),
+        adjustments: result?.adjustments.map((each) =>
+          // What is rounded is the sum as it is printed above.
+          adjustmentText(
+            each.kind === 'rounded' && worked ? { ...each, from: worked.sum } : each,
+            step,
+            label,
+          ),
+        ),
       },
     ];
   }

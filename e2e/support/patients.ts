@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { subDays } from 'date-fns/subDays';
 import { byId, fill, fillPatient, tap } from './app';
 
 /** Goes to the list from any tab. A second tap on the open tab returns to its first screen. */
@@ -39,3 +41,20 @@ export async function addEncounter(page, { date = undefined, type = 'clinic', no
   await tap(page, 'encounter-save');
   await byId(page, 'add-encounter').waitFor();
 }
+
+/** A calendar date, on this machine's clock. */
+export const daysAgo = (days) => lightFormat(subDays(new Date(), days), 'yyyy-MM-dd');
+
+/** With a score form complete: saves it, and waits to be back on the patient's screen. */
+export async function saveScore(page) {
+  await tap(page, 'save-score');
+  await byId(page, 'start-calculator').waitFor();
+}
+
+/** Cirrhosis that decompensates and recovers, in conventional units. */
+export const YEAR_OF_LABS = [
+  { days: 360, values: { bilirubin: 1, creatinine: 1, inr: 1, sodium: 137, albumin: 3.5 } },
+  { days: 270, values: { bilirubin: 2.5, creatinine: 1, inr: 1, sodium: 137, albumin: 3.5 } },
+  { days: 60, values: { bilirubin: 6, creatinine: 1.5, inr: 1.8, sodium: 131, albumin: 2.8 } },
+  { days: 3, values: { bilirubin: 2, creatinine: 1.2, inr: 1.3, sodium: 137, albumin: 3.5 } },
+];

@@ -1,5 +1,6 @@
-import { and, desc, eq } from 'drizzle-orm';
-import { panelSchema, type PanelDraft } from '@/domain/lab-panel';
+import type { AnalyteCode } from '@gi/clinical';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { ANALYTE_ORDER, panelSchema, type PanelDraft } from '@/domain/lab-panel';
 import { PAGE_SIZE } from './paging';
 import { writeForPatient, type RecordKey } from './patients';
 import { labPanels, type LabPanel } from './schema';
@@ -24,6 +25,29 @@ export function listPanels(
       .orderBy(...NEWEST_FIRST)
       .limit(limit)
       .offset(offset),
+  );
+}
+
+/** The analytes that any of the patient's panels holds, in the order of the editor. */
+export async function listAnalytes(store: Store, patientId: string): Promise<AnalyteCode[]> {
+  const rows = await store.read((db) =>
+    db.values<
+      [string]
+    >(sql`select distinct analyte.key from lab_panels, json_each(lab_panels.analytes) as analyte
+      where patient_id = ${patientId}`),
+  );
+  return ANALYTE_ORDER.filter((code) => rows.some(([key]) => key === code));
+}
+
+/** Every value of one analyte, newest first, each with its panel's id. */
+export function listAnalyteValues(store: Store, patientId: string, code: AnalyteCode) {
+  const value = sql<number>`${labPanels.values} ->> ${code}`;
+  return store.read((db) =>
+    db
+      .select({ id: labPanels.id, date: labPanels.date, time: labPanels.time, value })
+      .from(labPanels)
+      .where(and(eq(labPanels.patientId, patientId), sql`${value} is not null`))
+      .orderBy(...NEWEST_FIRST),
   );
 }
 

@@ -34,3 +34,13 @@ export function latestResults<Score extends Banded & { asOf: string }>(
     return latest ? { calculator, latest, previous } : [];
   }).sort((a, b) => b.latest.asOf.localeCompare(a.latest.asOf));
 }
+
+/**
+ * The bands to shade behind a series. There are none if its results were judged on different scales, as
+ * CLIF-C ACLF is with and without ACLF, since one shading would then misplace some of them.
+ */
+export function sharedScale(calculator: Calculator, series: readonly Banded[]): Band[] {
+  const [first, ...rest] = series.map((score) => bandOf(calculator, score));
+  if (!first || rest.some((band) => !band || band.when !== first.when)) return [];
+  return calculator.bands.filter(({ when }) => when === first.when);
+}

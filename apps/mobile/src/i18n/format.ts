@@ -15,6 +15,9 @@ function createFormat(locale: string) {
     number: (value: number, decimals?: number) =>
       decimalsIn(decimals === undefined ? String(value) : value.toFixed(decimals)),
     date: (date: CalendarDate) => dates.format(atNoon(date)),
+    /** A calendar date, with its `HH:MM` where it has one. */
+    dated: ({ date, time }: { date: CalendarDate; time?: string | null }) =>
+      [dates.format(atNoon(date)), time].filter(Boolean).join(' '),
     /** A stored UTC instant, on the local clock. */
     instant: (iso: string) => instants.format(new Date(iso)),
   };

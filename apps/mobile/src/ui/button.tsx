@@ -10,13 +10,24 @@ interface ButtonProps {
   onPress: () => void;
   kind?: 'primary' | 'secondary' | 'plain' | 'destructive';
   icon?: IconName;
+  /** For a screen reader, where the icon says more than the label. */
+  spokenLabel?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** Paper's own Button cuts its label to one line, which long languages and large text cannot afford. */
-export function Button({ label, kind = 'primary', icon, disabled, onPress, style, testID }: ButtonProps) {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  spokenLabel,
+  disabled,
+  onPress,
+  style,
+  testID,
+}: ButtonProps) {
   const colors = useColors();
   const { color, backgroundColor } = {
     primary: { color: colors.onBrand, backgroundColor: colors.brand },
@@ -27,6 +38,7 @@ export function Button({ label, kind = 'primary', icon, disabled, onPress, style
   return (
     <TouchableRipple
       role="button"
+      aria-label={spokenLabel}
       borderless
       disabled={disabled}
       onPress={() => onPress()}
@@ -48,10 +60,11 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: string;
+  disabled?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, testID }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, color, disabled, testID }: IconButtonProps) {
   return (
     <TouchableRipple
       role="button"
@@ -59,7 +72,8 @@ export function IconButton({ icon, label, onPress, color, testID }: IconButtonPr
       borderless
       onPress={() => onPress()}
       testID={testID}
-      style={styles.icon}
+      disabled={disabled}
+      style={[styles.icon, disabled && styles.disabled]}
     >
       <Icon name={icon} size={22} color={color} />
     </TouchableRipple>

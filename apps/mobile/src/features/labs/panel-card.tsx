@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import type { LabPanel } from '@/data/schema';
 import { useUnitSystem } from '@/data/settings';
 import { listValues } from '@/domain/lab-panel';
+import { offersFor } from '@/domain/panel-offers';
 import { ListCard } from '@/features/patients/list-card';
 import { useClinicalText } from '@/i18n/clinical-text';
 import { Row } from '@/ui/card';
 import { Text } from '@/ui/text';
+import { FoldedOffers } from './panel-offers';
 
 export function PanelCard({ panel }: { panel: LabPanel }) {
   const text = useClinicalText(useUnitSystem());
   return (
     <ListCard>
       <Row
-        title={[text.format.date(panel.date), panel.time].filter(Boolean).join(' · ')}
+        title={text.format.dated(panel)}
         onPress={() => router.navigate(`/patients/${panel.patientId}/labs/${panel.id}`)}
         testID="panel-row"
       >
@@ -28,6 +30,7 @@ export function PanelCard({ panel }: { panel: LabPanel }) {
           ))}
         </View>
       </Row>
+      {offersFor(panel.values).length > 0 && <FoldedOffers key={panel.id} panel={panel} />}
     </ListCard>
   );
 }

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listEncounters } from '@/data/encounters';
@@ -9,14 +9,19 @@ import type { Encounter, LabPanel } from '@/data/schema';
 import { listScores, type ListedScore } from '@/data/score-history';
 import type { Store } from '@/data/store';
 import { EncounterCard } from '@/features/encounters/encounter-card';
+import { useJustSaved } from '@/features/labs/just-saved';
 import { PanelCard } from '@/features/labs/panel-card';
+import { JustSavedOffers } from '@/features/labs/panel-offers';
 import { PatientPlans } from '@/features/surveillance/patient-plans';
 import { ScoreCard } from '@/features/trends/score-card';
+import { ScoreTrends } from '@/features/trends/score-trends';
 import { Button } from '@/ui/button';
+import { Card, Row } from '@/ui/card';
 import { Choices } from '@/ui/choices';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Unavailable, UnavailableScreen } from '@/ui/states';
+import { PatientOverview } from './patient-overview';
 import { PatientStrip } from './patient-strip';
 import { usePagedRows } from './use-paged-rows';
 import { usePatient } from './use-patient';
@@ -48,10 +53,19 @@ export function PatientDetailScreen() {
     READERS[tab](store, id, offset),
   );
 
+  const list = useRef<FlashListRef<RecordRow>>(null);
+  const justSaved = useJustSaved(({ panel }) => (panel?.patientId === id ? panel : undefined));
+  useEffect(() => {
+    if (justSaved) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justSaved]);
+  useEffect(() => () => useJustSaved.setState({ panel: undefined }), []);
+
   if (!patient.data) return <UnavailableScreen title={t('patients.detail.title')} query={patient} />;
 
   const header = (
     <View style={layout.page}>
+      {justSaved && <JustSavedOffers panelKey={justSaved} />}
+      <PatientOverview patient={patient.data} />
       <Choices
         tabs
         label={t('patients.detail.records')}
@@ -60,6 +74,17 @@ export function PatientDetailScreen() {
         onChange={setTab}
         testID="record-tab"
       />
+      {tab === 'labs' && Boolean(rows?.length) && (
+        <Card divided>
+          <Row
+            icon="trend"
+            title={t('patients.labs.flowSheet')}
+            onPress={() => router.navigate(`/patients/${id}/flow-sheet`)}
+            testID="open-flow-sheet"
+          />
+        </Card>
+      )}
+      {tab === 'scores' && <ScoreTrends patientId={id} />}
       {tab === 'plans' && <PatientPlans patientId={id} />}
       {tab !== 'plans' && !rows && <Unavailable query={query} />}
       {tab !== 'plans' && rows?.length === 0 && (
@@ -106,6 +131,7 @@ export function PatientDetailScreen() {
     >
       <FlashList
         {...listProps}
+        ref={list}
         keyExtractor={(row) => row.id}
         getItemType={() => tab}
         renderItem={({ item }) => <RecordCard row={item} />}

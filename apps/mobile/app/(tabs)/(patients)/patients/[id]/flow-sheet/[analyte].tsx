@@ -1,0 +1,1 @@
+export { AnalyteTrendScreen as default } from '@/features/labs/analyte-trend-screen';

@@ -1,0 +1,1 @@
+export { FlowSheetScreen as default } from '@/features/labs/flow-sheet-screen';

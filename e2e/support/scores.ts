@@ -47,3 +47,9 @@ export async function switchPatient(page, label) {
   await tap(page, 'choose-patient');
   await byId(page, 'picker-patient').filter({ hasText: label }).click();
 }
+
+export function daysAgo(days) {
+  const date = new Date();
+  date.setDate(date.getDate() - days);
+  return date.toLocaleDateString('sv');
+}

@@ -33,8 +33,12 @@ export function createClinicalText(i18n: I18n, language: string, system: UnitSys
     return symbol === 'years' ? t('common.years') : symbol;
   }
 
+  /** "9 × 10⁹/L", since "9 10⁹/L" reads as one number. */
+  const unitAfterNumber = (code: NumberCode, unitSystem = system) =>
+    unit(code, unitSystem).replace(/^10/, '×\u00a010');
+
   const withUnit = (value: string, code: NumberCode, unitSystem = system) =>
-    `${value}\u00a0${unit(code, unitSystem)}`.trim();
+    `${value}\u00a0${unitAfterNumber(code, unitSystem)}`.trim();
 
   /** Without the part of the bowel, for use under that part's own heading. */
   const question = (code: InputCode, unitSystem = system) => lookUp(inputLabelKeys(code, unitSystem));
@@ -55,7 +59,11 @@ export function createClinicalText(i18n: I18n, language: string, system: UnitSys
 
   function limits(code: NumberCode, own?: Limits): string {
     const { min, max } = displayLimits(code, system, own);
-    return t('errors.range', { min: format.number(min), max: format.number(max), unit: unit(code) }).trim();
+    return t('errors.range', {
+      min: format.number(min),
+      max: format.number(max),
+      unit: unitAfterNumber(code),
+    }).trim();
   }
 
   function numberProblem(problem: NumberProblem, code: NumberCode, own?: Limits): string {

@@ -69,7 +69,8 @@ function rangeCondition(
   const use = calculator.inputs.find(({ code }) => code === of);
   if (!use || !isNumberCode(of)) {
     const step = calculator.steps.find(({ id }) => id === of);
-    return `${step ? stepLabel(calculator, step, text) : of} ${rangeText(range, text.format.number, text)}`;
+    const equals = range.from !== undefined && range.from === range.to ? '= ' : '';
+    return `${step ? stepLabel(calculator, step, text) : of} ${equals}${rangeText(range, text.format.number, text)}`;
   }
   const system = inHomeUnits ? (use.home ?? 'SI') : text.system;
   const show = (cutOff: number) =>

@@ -180,10 +180,11 @@ export function explain(calculator: Calculator, score: Score | undefined, text: 
     if (score && !result) return [];
     const label = stepLabel(calculator, step, text);
     const worked = result && score && workFormula(result, score);
+    // Rows about different things can hold at once.
     const overlapping =
       step.kind === 'table' &&
-      step.rows.some(({ when }) => when?.kind === 'any' || !when) &&
-      step.rows.length > 2;
+      step.rows.length > 2 &&
+      new Set(step.rows.flatMap(({ when }) => subjectsOf(when))).size > 1;
     return [
       {
         title: step.kind !== 'formula' && step.symbol ? `${step.symbol} = ${label}` : label,

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useSettings } from '@/data/settings';
 import { queryClient } from '@/data/workspace';
+import { resetNotifications } from './fakes/notifications';
 import { keychain } from './fakes/secure-store';
 import { databases } from './fakes/sqlite';
 
@@ -14,6 +15,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
   databases.clear();
+  resetNotifications();
 });
 
 /** Launches the real routes. What is stored stays from any earlier launch in the test; what is in memory does not. */

@@ -20,5 +20,6 @@ jest.mock('expo-crypto', () => {
   return { randomUUID, getRandomBytesAsync: async (count) => new Uint8Array(randomBytes(count)) };
 });
 jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })) }));
+jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));

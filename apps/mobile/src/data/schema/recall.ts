@@ -1,5 +1,6 @@
 import type { GuidelineColumn, Polyp } from '@gi/clinical/surveillance';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import type { LeadDays } from '../../domain/recall';
 import { ownedByPatient } from './patients';
 
 export const assessments = sqliteTable(
@@ -30,7 +31,7 @@ export const followUpPlans = sqliteTable(
     guideline: text('guideline', { enum: ['USMSTF', 'ESGE'] }).notNull(),
     months: integer('months').notNull(),
     dueDate: text('due_date').notNull(),
-    leadDays: integer('lead_days').$type<0 | 7 | 30>().notNull(),
+    leadDays: integer('lead_days').$type<LeadDays>().notNull(),
     /** "Due" is a scheduled plan whose day has come, so it is worked out and never stored. */
     status: text('status', { enum: ['scheduled', 'done', 'cancelled'] }).notNull(),
     createdAt: text('created_at').notNull(),

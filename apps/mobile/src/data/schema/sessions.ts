@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { AUDIT_ACTIONS, type SessionStep } from '../../domain/session';
 import { ownedByPatient } from './patients';
 
 export const protocolSessions = sqliteTable(
@@ -8,7 +9,7 @@ export const protocolSessions = sqliteTable(
     protocolId: text('protocol_id').notNull(),
     protocolVersion: integer('protocol_version').notNull(),
     /** The steps as they read when the session began. */
-    steps: text('steps', { mode: 'json' }).$type<{ id: string; text: string }[]>().notNull(),
+    steps: text('steps', { mode: 'json' }).$type<SessionStep[]>().notNull(),
     startedAt: text('started_at').notNull(),
     closedAt: text('closed_at'),
   },
@@ -26,7 +27,7 @@ export const auditEvents = sqliteTable(
     /** Gives the order, because a phone's clock can go back. */
     position: integer('position').notNull(),
     at: text('at').notNull(),
-    action: text('action', { enum: ['start', 'check', 'uncheck', 'note', 'close'] }).notNull(),
+    action: text('action', { enum: AUDIT_ACTIONS }).notNull(),
     stepId: text('step_id'),
     note: text('note'),
   },

@@ -9,6 +9,7 @@ import { queryClient } from '@/data/workspace';
 import { WorkspaceGate } from '@/features/privacy/workspace-gate';
 import { FirstLaunchScreen } from '@/features/settings/first-launch-screen';
 import { useAccessClock } from '@/features/subscription/use-access-clock';
+import { ReminderSync } from '@/features/surveillance/reminder-sync';
 import { useColors } from '@/ui/theme';
 import { UiProvider } from '@/ui/ui-provider';
 import { FailureScreen } from './failure-screen';
@@ -26,6 +27,7 @@ function OpenWorkspace() {
   return (
     <>
       <PreviewLine />
+      <ReminderSync />
       {accepted ? <StackNavigator /> : <FirstLaunchScreen />}
     </>
   );

@@ -1,10 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
-
-export default function TabRoute() {
-  return (
-    <Screen root title={useTranslation().t('common.tabs.protocols')}>
-      {null}
-    </Screen>
-  );
-}
+export { LibraryScreen as default } from '@/features/protocols/library-screen';

@@ -1,10 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/ui/screen';
-
-export default function TabRoute() {
-  return (
-    <Screen root title={useTranslation().t('common.tabs.surveillance')}>
-      {null}
-    </Screen>
-  );
-}
+export { DueListScreen as default } from '@/features/surveillance/due-list-screen';

@@ -1,0 +1,62 @@
+import { byId, fill, openApp, tap } from '../support/app';
+import { addPatient } from '../support/patients';
+import { addPlan, fillFindings, fillPolyp } from '../support/recall';
+
+export async function tour(page, { language, stop }) {
+  await openApp(page, { path: '/surveillance', access: 'active', language });
+  await stop('empty');
+  await addPatient(page, { label: 'GI-0412' });
+  await addPlan(page, { date: '2021-03-15' });
+  await stop('plan-due');
+  await tap(page, 'plan-done');
+  await byId(page, 'plan-reopen').waitFor();
+  await stop('plan-done');
+  await tap(page, 'plan-reopen');
+  await tap(page, 'plan-delete');
+  await stop('delete-plan');
+  await tap(page, 'confirm-no');
+  await addPatient(page, { label: 'GI-0977', birthYear: 1954, sex: 'M' });
+
+  await tap(page, 'tab-surveillance');
+  await tap(page, 'assessment-add');
+  await byId(page, 'picker-patient').first().waitFor();
+  await stop('choose-patient');
+  await tap(page, 'picker-patient');
+  await byId(page, 'procedure-date').waitFor();
+  await stop('new-assessment');
+  await fillFindings(page);
+  await tap(page, 'polyp-duplicate');
+  await tap(page, 'polyp-add');
+  await fillPolyp(page, { size: 7, histology: 'sessile-serrated', dysplasia: 'none' });
+  await byId(page, 'choose-USMSTF').scrollIntoViewIfNeeded();
+  await stop('findings');
+  await tap(page, 'choose-USMSTF');
+  await stop('choose-interval');
+  await tap(page, 'plan-save');
+  await byId(page, 'plan-due-date').waitFor();
+  await stop('plan');
+  await tap(page, 'plan-assessment');
+  await byId(page, 'findings').waitFor();
+  await stop('assessment');
+
+  await tap(page, 'assessment-edit');
+  await tap(page, 'polyp-toggle');
+  await fill(page, 'polyp-size', 25);
+  await tap(page, 'polyp-piecemeal-true');
+  await tap(page, 'polyp-toggle');
+  await stop('edit');
+  await tap(page, 'assessment-save');
+  await stop('remove-plan');
+  await tap(page, 'confirm-no');
+  await tap(page, 'choose-ESGE');
+  await stop('choose-again');
+  await tap(page, 'plan-save');
+  await byId(page, 'findings').waitFor();
+  await tap(page, 'back');
+  await byId(page, 'plan-row').nth(1).waitFor();
+  await stop('due-list');
+  await tap(page, 'tab-patients');
+  await tap(page, 'record-tab-plans');
+  await byId(page, 'assessment-row').waitFor();
+  await stop('patient-plans');
+}

@@ -11,6 +11,10 @@ export async function tour(page, { language, stop }) {
   await tap(page, 'units-conventional');
   await stop('change-units');
   await tap(page, 'confirm-no');
+  await tap(page, 'about');
+  await byId(page, 'licence-fonts').waitFor();
+  await stop('about');
+  await tap(page, 'back');
   await tap(page, 'subscription-status');
   await byId(page, 'buy-annual').waitFor();
   await stop('paywall');

@@ -1,16 +1,12 @@
 import { CALCULATOR_GROUPS, CALCULATORS, INPUT_GROUPS, INPUTS, SCORE_SETS, UNIT_SYSTEMS } from '@gi/clinical';
 import { expect, test } from 'vitest';
+import { flattenTexts } from '../../test/flatten-texts';
 import { inputHintKeys, inputKey, inputLabelKeys, ownOrSharedKeys, stepLabelKeys } from './clinical-keys';
 import calculators from './locales/en/calculators.json';
 import clinical from './locales/en/clinical.json';
 import inputs from './locales/en/inputs.json';
 
-function flatten(node, path = []) {
-  if (typeof node === 'string') return [[path.join('.'), node]];
-  return Object.entries(node).flatMap(([key, child]) => flatten(child, [...path, key]));
-}
-
-const ENGLISH = new Map(flatten({ calculators, clinical, inputs }));
+const ENGLISH = new Map(flattenTexts({ calculators, clinical, inputs }));
 
 // A look-up lists its keys in the order that they are tried.
 const required = (keys) => ({ keys: [keys].flat(), isRequired: true });

@@ -79,7 +79,8 @@ export const QuantityField = memo(function QuantityField(props: Props) {
             onChangeText={type}
             onBlur={() => setTyping(undefined)}
             inputMode={whole ? 'numeric' : 'decimal'}
-            selectTextOnFocus
+            // Browsers select a moment after focus, which in an empty field would catch the first digit typed.
+            selectTextOnFocus={shown !== ''}
             numeric
             invalid={Boolean(error)}
             testID={`input-${code}`}

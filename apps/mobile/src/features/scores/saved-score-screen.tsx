@@ -8,14 +8,14 @@ import { ResultCard, ResultValue } from '@/features/calculators/result/result-ca
 import { CalculatorReference } from '@/features/calculators/result/working';
 import { PatientStrip } from '@/features/patients/patient-strip';
 import { useFreePatientId, usePatient } from '@/features/patients/use-patient';
-import { useWrite } from '@/features/shared/use-write';
+import { useDeleteAction } from '@/features/shared/use-delete-action';
 import { passGate } from '@/features/subscription/gate';
 import { useClinicalText, type ClinicalText } from '@/i18n/clinical-text';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { confirm } from '@/ui/confirm';
+
 import { Notice } from '@/ui/notice';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
 import { Text } from '@/ui/text';
 
@@ -75,7 +75,7 @@ export function SavedScoreScreen() {
   const saved = query.data;
   const patient = usePatient(saved?.patientId).data;
   const freePatientId = useFreePatientId().data;
-  const { write } = useWrite();
+  const deleteAction = useDeleteAction();
   const calculator = saved && findCalculator(saved.calculatorId);
   if (!calculator) return <UnavailableScreen title={t('scoring.savedScore.title')} query={query} />;
 
@@ -91,23 +91,17 @@ export function SavedScoreScreen() {
     router.navigate({ pathname: '/calculators/[id]', params: { id: calculator.id, scoreId: id, recompute } });
   };
 
-  async function remove() {
-    const confirmed = await confirm({
-      title: t('scoring.savedScore.deleteTitle'),
-      message: t('scoring.savedScore.deleteMessage'),
-      confirm: t('common.delete'),
-      destructive: true,
-    });
-    if (confirmed && (await write((store) => deleteScore(store, id)))) goBack();
-  }
+  const remove = deleteAction({
+    title: t('scoring.savedScore.deleteTitle'),
+    message: t('scoring.savedScore.deleteMessage'),
+    remove: (store) => deleteScore(store, id),
+    testID: 'delete-score',
+  });
 
   return (
     <Screen
       title={text.name(calculator, saved.band)}
-      actions={[
-        { icon: 'edit', label: t('common.edit'), onPress: edit, testID: 'edit-score' },
-        { icon: 'delete', label: t('common.delete'), onPress: remove, testID: 'delete-score' },
-      ]}
+      actions={[{ icon: 'edit', label: t('common.edit'), onPress: edit, testID: 'edit-score' }, remove]}
       pinned={patient && <PatientStrip patient={patient} />}
     >
       <Text variant="caption">

@@ -1,10 +1,12 @@
 import type { UnitSystem } from '@gi/clinical';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useUnitSystem } from '@/data/settings';
 import type { Language } from '@/domain/languages';
 import { PrivacySettings } from '@/features/privacy/privacy-settings';
 import { SubscriptionSettings } from '@/features/subscription/subscription-settings';
 import { applyLanguage } from '@/i18n/i18n';
+import { Card, Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Screen } from '@/ui/screen';
 import { exampleUnits, LanguageChoices, UnitChoices } from './preference-choices';
@@ -34,6 +36,14 @@ export function SettingsScreen() {
       <SubscriptionSettings />
       <PrivacySettings />
       <LanguageChoices onChange={changeLanguage} />
+      <Card divided>
+        <Row
+          icon="info"
+          title={t('settings.about.title')}
+          onPress={() => router.navigate('/settings/about')}
+          testID="about"
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,0 +1,47 @@
+/** Runs in the page. Returns the texts that are cut off, stick out of their control or off the screen. */
+export function findClippedTexts() {
+  const SLACK = 1.5;
+  const clipped = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode;
+    const owner = node.parentElement;
+    if (
+      !node.textContent.trim() ||
+      !owner.checkVisibility() ||
+      owner.closest('script, noscript, style, textarea')
+    )
+      continue;
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const text = range.getBoundingClientRect();
+
+    let scrollsDown = false;
+    for (let box = owner; box; box = box.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(box);
+      if (overflowX === 'auto' || overflowX === 'scroll') break;
+      scrollsDown ||= overflowY === 'auto' || overflowY === 'scroll';
+      if (overflowX === 'visible' && !box.matches('[role=button], [role=radio], [role=tab]')) continue;
+      const edge = box.getBoundingClientRect();
+      // A line's box is taller than its letters, so only its middle has to be inside.
+      const inset = parseFloat(getComputedStyle(owner).fontSize) / 4;
+      const sideways = text.left < edge.left - SLACK || text.right > edge.right + SLACK;
+      const upright = !scrollsDown && (text.top + inset < edge.top || text.bottom - inset > edge.bottom);
+      if (!sideways && !upright) continue;
+      clipped.push(node.textContent.slice(0, 60));
+      break;
+    }
+  }
+  return clipped;
+}
+
+/** Runs in the page. Scales every text as a phone’s setting would. Tab labels keep their size there too. */
+export function scaleTexts(factor) {
+  const texts = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')].filter(
+    (element) => !element.closest('[data-testid^="tab-"]'),
+  );
+  for (const text of texts) text.style.removeProperty('font-size');
+  const sizes = texts.map((text) => parseFloat(getComputedStyle(text).fontSize));
+  if (factor !== 1)
+    texts.forEach((text, index) => text.style.setProperty('font-size', `${sizes[index] * factor}px`));
+}

@@ -58,3 +58,11 @@ export const YEAR_OF_LABS = [
   { days: 60, values: { bilirubin: 6, creatinine: 1.5, inr: 1.8, sodium: 131, albumin: 2.8 } },
   { days: 3, values: { bilirubin: 2, creatinine: 1.2, inr: 1.3, sodium: 137, albumin: 3.5 } },
 ];
+
+/** The texts of a list's rows from top to bottom. A recycling list does not keep the page in that order. */
+export const rowTexts = (page, testId) =>
+  byId(page, testId).evaluateAll((rows) =>
+    rows
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((row) => row.innerText.replace(/\s+/g, ' ').trim()),
+  );

@@ -11,11 +11,11 @@ function feeds(values: LabValues, calculator: Calculator): boolean {
   return needed.length > 0 && needed.every(([, analyte]) => values[analyte] !== undefined);
 }
 
-/** The ids of the sets and calculators that a panel can feed. A set is worth opening for two of its scores. */
+/** The ids of the sets and calculators that a panel can feed. A set counts if most of its scores do. */
 export function offersFor(values: LabValues): string[] {
   const fed = CALCULATORS.filter((calculator) => feeds(values, calculator));
   const sets = SCORE_SETS.filter(
-    ({ calculators }) => calculators.filter((one) => fed.includes(one)).length >= 2,
+    ({ calculators }) => calculators.filter((one) => fed.includes(one)).length > calculators.length / 2,
   );
   return [...sets, ...fed].map(({ id }) => id);
 }

@@ -19,6 +19,8 @@ export interface Plot {
 const STEPS_WANTED = 4;
 /** Keeps the first and last points clear of the plot's sides. */
 const SIDE_INSET = 12;
+/** Enough to tell a label from the line. */
+const LABEL_ROOM = 12;
 const WIDTH_FOR_THREE_DATES = 280;
 
 const lowerEdge = ({ from, above }: Range) => from ?? above;
@@ -94,6 +96,33 @@ export function layOutTrend<Point extends Measurement, Band extends { range: Ran
       x: x(lastDay === 0 ? (start + end) / 2 : day === 0 ? start : day === lastDay ? end : day),
     })),
   };
+}
+
+/** The height of the line at `x`, or undefined beyond its ends. */
+function lineAt(dots: readonly { x: number; y: number }[], x: number): number | undefined {
+  const next = dots.findIndex((dot) => dot.x >= x);
+  const [from, to] = [dots[next - 1], dots[next]];
+  return from && to && from.y + ((x - from.x) / (to.x - from.x)) * (to.y - from.y);
+}
+
+/** Where a label at height `y` is farthest from the line: at the plot's start, middle or end. */
+export function clearestPlace(dots: readonly { x: number; y: number }[], y: number, { left, right }: Plot) {
+  const third = (right - left) / 3;
+  const place = (anchor: 'start' | 'middle' | 'end', index: number, x: number) => {
+    const samples = [0.15, 0.5, 0.85].map(
+      (share) => lineAt(dots, left + (index + share) * third) ?? Infinity,
+    );
+    const within = dots.filter((dot) => Math.floor((dot.x - left) / third) === index).map((dot) => dot.y);
+    const heights = [...samples, ...within];
+    const crosses =
+      heights.some((height) => height < y) && heights.some((height) => height > y && height < Infinity);
+    return { anchor, x, room: crosses ? 0 : Math.min(...heights.map((height) => Math.abs(height - y))) };
+  };
+  return [
+    place('start', 0, left + 6),
+    place('middle', 1, (left + right) / 2),
+    place('end', 2, right - 2 * SIDE_INSET),
+  ].reduce((best, other) => (best.room < LABEL_ROOM && other.room > best.room ? other : best));
 }
 
 /** The dot that a tap means. Height counts for little, so that a tap above or below a dot still finds it. */

@@ -14,7 +14,8 @@ import { Row } from '@/ui/card';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
-import { SectionLabel, Text } from '@/ui/text';
+import { SectionLabel } from '@/ui/text';
+import { LabValue } from './lab-value';
 
 export function AnalyteTrendScreen() {
   const { t } = useClinicalText(useUnitSystem());
@@ -33,20 +34,19 @@ function AnalyteTrend({ patientId, code }: { patientId: string; code: AnalyteCod
   if (!patient.data) return <UnavailableScreen title={name} query={patient} />;
   if (!values.data?.length) return <UnavailableScreen title={name} query={values} />;
 
-  const newestFirst = values.data.map((measured) => ({
-    ...measured,
-    value: displayValue(code, measured.value, text.system),
-    text: text.answer(code, measured.value),
-  }));
+  const points = [...values.data].reverse().map((measured) => {
+    const value = displayValue(code, measured.value, text.system);
+    return { ...measured, value, text: text.format.number(value) };
+  });
 
   return (
     <Screen title={name} pinned={<PatientStrip patient={patient.data} />} scrolls={false}>
       <FlashList
-        data={newestFirst}
+        data={values.data}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <View style={layout.page}>
-            <TrendChart name={name} points={[...newestFirst].reverse()} bands={[]} smallestStep={0.01} />
+            <TrendChart name={name} unit={text.unit(code)} points={points} bands={[]} smallestStep={0.01} />
             <SectionLabel>{text.t('patients.labs.values')}</SectionLabel>
           </View>
         }
@@ -54,7 +54,7 @@ function AnalyteTrend({ patientId, code }: { patientId: string; code: AnalyteCod
           <ListCard>
             <Row
               title={text.format.dated(item)}
-              end={<Text variant="number">{item.text}</Text>}
+              end={<LabValue code={code} value={item.value} />}
               onPress={() => router.navigate(`/patients/${patientId}/labs/${item.id}`)}
               testID="analyte-row"
             />

@@ -8,6 +8,7 @@ import { ListCard } from '@/features/patients/list-card';
 import { useClinicalText } from '@/i18n/clinical-text';
 import { Row } from '@/ui/card';
 import { Text } from '@/ui/text';
+import { LabValue } from './lab-value';
 import { FoldedOffers } from './panel-offers';
 
 export function PanelCard({ panel }: { panel: LabPanel }) {
@@ -23,9 +24,7 @@ export function PanelCard({ panel }: { panel: LabPanel }) {
           {listValues(panel.values).map(({ code, value }) => (
             <View key={code} style={styles.value}>
               <Text variant="caption">{text.label(code)}</Text>
-              <Text variant="number" testID={`value-${code}`}>
-                {text.answer(code, value)}
-              </Text>
+              <LabValue code={code} value={value} />
             </View>
           ))}
         </View>

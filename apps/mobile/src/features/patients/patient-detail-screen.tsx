@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { listEncounters } from '@/data/encounters';
 import { listPanels } from '@/data/lab-panels';
 import type { Encounter, LabPanel } from '@/data/schema';
@@ -21,6 +22,7 @@ import { Choices } from '@/ui/choices';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Unavailable, UnavailableScreen } from '@/ui/states';
+import { SectionLabel } from '@/ui/text';
 import { PatientOverview } from './patient-overview';
 import { PatientStrip } from './patient-strip';
 import { usePagedRows } from './use-paged-rows';
@@ -37,6 +39,7 @@ const READERS: Record<Tab, (store: Store, patientId: string, offset: number) => 
   // That tab reads its own records.
   plans: async () => [],
 };
+const OVERVIEW_MARGIN = 14;
 const EMPTY_ICONS = { encounters: 'clinic', labs: 'lab', scores: 'calculator' } as const;
 
 function RecordCard({ row }: { row: RecordRow }) {
@@ -54,6 +57,9 @@ export function PatientDetailScreen() {
   );
 
   const list = useRef<FlashListRef<RecordRow>>(null);
+  const reducedMotion = useReducedMotion();
+  const [overviewHeight, setOverviewHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
   const justSaved = useJustSaved(({ panel }) => (panel?.patientId === id ? panel : undefined));
   useEffect(() => {
     if (justSaved) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -62,16 +68,27 @@ export function PatientDetailScreen() {
 
   if (!patient.data) return <UnavailableScreen title={t('patients.detail.title')} query={patient} />;
 
+  // Under a long overview the records would open out of sight, so choosing a tab brings them up.
+  const recordsAreLow = overviewHeight > listHeight / 2;
+  function chooseTab(chosen: Tab) {
+    setTab(chosen);
+    if (recordsAreLow)
+      list.current?.scrollToOffset({ offset: overviewHeight + OVERVIEW_MARGIN, animated: !reducedMotion });
+  }
+
   const header = (
     <View style={layout.page}>
-      {justSaved && <JustSavedOffers panelKey={justSaved} />}
-      <PatientOverview patient={patient.data} />
+      <View style={layout.stack} onLayout={({ nativeEvent }) => setOverviewHeight(nativeEvent.layout.height)}>
+        {justSaved && <JustSavedOffers panelKey={justSaved} />}
+        <PatientOverview patient={patient.data} />
+      </View>
+      <SectionLabel>{t('patients.detail.records')}</SectionLabel>
       <Choices
         tabs
         label={t('patients.detail.records')}
         options={TABS.map((value) => ({ value, label: t(`patients.detail.tabs.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={chooseTab}
         testID="record-tab"
       />
       {tab === 'labs' && Boolean(rows?.length) && (
@@ -129,16 +146,22 @@ export function PatientDetailScreen() {
       scrolls={false}
       footer={footer}
     >
-      <FlashList
-        {...listProps}
-        ref={list}
-        keyExtractor={(row) => row.id}
-        getItemType={() => tab}
-        renderItem={({ item }) => <RecordCard row={item} />}
-        ListHeaderComponent={header}
-        drawDistance={800}
-        testID="screen-content"
-      />
+      <View style={layout.fill} onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
+        <FlashList
+          {...listProps}
+          ref={list}
+          keyExtractor={(row) => row.id}
+          getItemType={() => tab}
+          renderItem={({ item }) => <RecordCard row={item} />}
+          ListHeaderComponent={header}
+          drawDistance={800}
+          // Room to hold the tabs at the top while a tab is loading or short.
+          contentContainerStyle={
+            recordsAreLow ? { minHeight: OVERVIEW_MARGIN + overviewHeight + listHeight } : undefined
+          }
+          testID="screen-content"
+        />
+      </View>
     </Screen>
   );
 }

@@ -29,8 +29,6 @@ export function PatientOverview({ patient }: { patient: Patient }) {
   const [showsAll, setShowsAll] = useState(false);
   const query = useLatestResults(patient.id);
   const results = query.data ?? [];
-  const scored = results.map(({ calculator }) => calculator.id);
-  const completeSets = SCORE_SETS.filter((set) => set.calculators.every(({ id }) => scored.includes(id)));
   const notes = excerpt(patient.notes);
 
   return (
@@ -79,11 +77,10 @@ export function PatientOverview({ patient }: { patient: Patient }) {
       )}
       <SectionLabel>{t('patients.detail.start')}</SectionLabel>
       <ScoreStarts
-        ids={[...completeSets.map(({ id }) => id), ...scored, ...USUAL_STARTS]}
+        ids={[...USUAL_STARTS, ...results.map(({ calculator }) => calculator.id)]}
         patientId={patient.id}
         testID="start"
       />
-      <SectionLabel>{t('patients.detail.records')}</SectionLabel>
     </>
   );
 }

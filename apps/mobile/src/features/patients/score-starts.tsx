@@ -1,13 +1,15 @@
+import { findScoreSet } from '@gi/clinical';
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAccess } from '@/data/billing/subscription';
 import { useUnitSystem } from '@/data/settings';
 import { catalogueEntries } from '@/features/calculators/catalogue-entries';
+import { useLatestResults } from '@/features/trends/use-latest-results';
 import { useClinicalText } from '@/i18n/clinical-text';
 import { Button } from '@/ui/button';
 
 interface Props {
-  /** Of calculators and sets. Those that need a subscription go last. */
+  /** Of calculators and sets. Those that the patient has had go first, and those that need a subscription last. */
   ids: readonly string[];
   patientId: string;
   /** The panel to fill from. */
@@ -20,9 +22,14 @@ interface Props {
 export function ScoreStarts({ ids, patientId, panelId, testID }: Props) {
   const text = useClinicalText(useUnitSystem());
   const catalogue = catalogueEntries(text, useAccess());
+  const scored = useLatestResults(patientId).data?.map(({ calculator }) => calculator.id) ?? [];
+  const isFamiliar = (id: string) =>
+    (findScoreSet(id)?.calculators ?? [{ id }]).every((one) => scored.includes(one.id));
   const entries = [...new Set(ids)]
     .flatMap((id) => catalogue.filter((entry) => entry.id === id))
-    .sort((a, b) => Number(a.locked) - Number(b.locked));
+    .sort(
+      (a, b) => Number(a.locked) - Number(b.locked) || Number(isFamiliar(b.id)) - Number(isFamiliar(a.id)),
+    );
   return (
     <ScrollView
       horizontal

@@ -57,9 +57,10 @@ export function ScoreTrends({ patientId }: { patientId: string }) {
   const shown = trend.data;
   return (
     <>
+      <SectionLabel>{text.t('patients.trend.title')}</SectionLabel>
       {calculators.length > 1 && (
         <Choices
-          label={text.t('patients.trend.choose')}
+          label={text.t('patients.trend.title')}
           options={calculators.map((calculator) => ({ value: calculator.id, label: text.name(calculator) }))}
           value={chosen.id}
           onChange={setChosenId}

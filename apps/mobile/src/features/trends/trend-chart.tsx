@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { TrendPlot, type TrendPoint, type TrendSeries } from './trend-plot';
 
 /** A score or an analyte over time. A tap picks a value, and the arrows reach those too close to tap. */
-export function TrendChart({ name, ...series }: TrendSeries & { name: string }) {
+export function TrendChart({ name, unit = '', ...series }: TrendSeries & { name: string; unit?: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosenId, setChosenId] = useState<string>();
@@ -19,22 +19,23 @@ export function TrendChart({ name, ...series }: TrendSeries & { name: string }) 
   if (!first || !last) return null;
 
   const selected = points.find(({ id }) => id === chosenId) ?? last;
+  const spoken = (point: TrendPoint | undefined) => `${point?.text} ${unit}`.trim();
   const byValue = [...points].sort((a, b) => a.value - b.value);
   const description = t(first === last ? 'patients.trend.single' : 'patients.trend.summary', {
     name,
-    first: first.text,
+    first: spoken(first),
     firstDate: format.date(first.date),
-    last: last.text,
+    last: spoken(last),
     lastDate: format.date(last.date),
-    lowest: byValue[0]?.text,
-    highest: byValue.at(-1)?.text,
+    lowest: spoken(byValue[0]),
+    highest: spoken(byValue.at(-1)),
     number: points.length,
   });
 
   function stepTo(point: TrendPoint) {
     setChosenId(point.id);
     AccessibilityInfo.announceForAccessibility(
-      [point.text, point.band?.name, format.dated(point)].filter(Boolean).join(', '),
+      [spoken(point), point.band?.name, format.dated(point)].filter(Boolean).join(', '),
     );
   }
 
@@ -58,6 +59,7 @@ export function TrendChart({ name, ...series }: TrendSeries & { name: string }) 
             <Text variant="numberLarge" style={layout.shrink} testID="trend-value">
               {selected.text}
             </Text>
+            {unit ? <Text variant="caption">{unit}</Text> : null}
             {selected.band && (
               <View style={layout.shrink}>
                 <Badge text={selected.band.name} tone={selected.band.tone} />

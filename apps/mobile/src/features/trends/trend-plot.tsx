@@ -2,14 +2,14 @@ import type { Range, Tone } from '@gi/clinical';
 import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
-import { layOutTrend, nearestDot, valueTicks, type Measurement } from '@/domain/trend-layout';
+import { clearestPlace, layOutTrend, nearestDot, valueTicks, type Measurement } from '@/domain/trend-layout';
 import { useFormat } from '@/i18n/format';
 import { useSeverity } from '@/ui/severity';
 import { FONTS, useColors } from '@/ui/theme';
 
 export interface TrendPoint extends Measurement {
   id: string;
-  /** The value as it is shown elsewhere, with its unit. */
+  /** The value as it is shown elsewhere. */
   text: string;
   band?: { name: string; tone: Tone };
 }
@@ -63,6 +63,14 @@ export function TrendPlot({ points, bands, smallestStep, selectedId, onSelect, d
   const across = { x1: plot.left, x2: plot.right };
   const lettering = { fontSize: FONT_SIZE, fontFamily: FONTS.regular, fill: colors.muted };
   const fillOf = ({ band }: TrendPoint) => (band ? severity[band.tone].bar : colors.brand);
+  const bandLabel = ({ name, tone }: TrendBand, top: number) => {
+    const { x, anchor } = clearestPlace(dots, top + FONT_SIZE * 0.75, plot);
+    return (
+      <SvgText {...lettering} x={x} y={top + FONT_SIZE + 1} textAnchor={anchor} fill={severity[tone].text}>
+        {name}
+      </SvgText>
+    );
+  };
   const anchorOf = (index: number) => {
     if (dateAxis.length > 1 && index === 0) return 'start';
     return index > 0 && index === dateAxis.length - 1 ? 'end' : 'middle';
@@ -93,18 +101,8 @@ export function TrendPlot({ points, bands, smallestStep, selectedId, onSelect, d
                 height={bottom - top}
                 fill={severity[band.tone].wash}
               />
-              <Line {...across} y1={top} y2={top} stroke={colors.card} strokeWidth={1.5} />
-              {bottom - top > FONT_SIZE + 4 && (
-                <SvgText
-                  {...lettering}
-                  x={(plot.left + plot.right) / 2}
-                  y={top + FONT_SIZE + 1}
-                  textAnchor="middle"
-                  fill={severity[band.tone].text}
-                >
-                  {band.name}
-                </SvgText>
-              )}
+              <Line {...across} y1={bottom} y2={bottom} stroke={colors.card} strokeWidth={1.5} />
+              {bottom - top > FONT_SIZE + 4 && bandLabel(band, top)}
             </Fragment>
           ))}
           {valueAxis.map(({ value, y }) => (

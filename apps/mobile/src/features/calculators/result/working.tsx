@@ -98,8 +98,14 @@ const useStyles = themedStyles((colors) => ({
   blocks: { gap: 14 },
   line: { paddingVertical: 3, paddingHorizontal: 6, marginHorizontal: -6, borderRadius: RADIUS.control },
   applies: { backgroundColor: colors.brandWash },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  words: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '55%', flexShrink: 0, textAlign: 'right' },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  value: { flexShrink: 1, textAlign: 'right' },
   formula: { backgroundColor: colors.ground, borderRadius: RADIUS.control, padding: 10, marginVertical: 4 },
 }));

@@ -45,8 +45,11 @@ export async function tour(page, { language, stop }) {
   }
   await tap(page, 'close-offers');
   await byId(page, 'toast').waitFor({ state: 'hidden' });
-  await tap(page, 'score-from-panel');
+  await tap(page, 'record-tab-labs');
   await stop('labs');
+  await tap(page, 'score-from-panel');
+  await byId(page, 'from-panel-meld-3').scrollIntoViewIfNeeded();
+  await stop('score-from-panel');
   await tap(page, 'open-flow-sheet');
   await byId(page, 'flow-bilirubin').waitFor();
   await stop('flow-sheet');

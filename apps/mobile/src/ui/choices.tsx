@@ -50,7 +50,7 @@ export function Choices<Value extends string | number | boolean>(props: ChoicesP
             borderless
             onPress={() => onChange(option.value)}
             testID={`${testID}-${option.value}`}
-            style={[styles.option, chosen && styles.chosen]}
+            style={[styles.option, tabs && styles.tab, chosen && styles.chosen]}
           >
             <View style={[styles.content, !stacked && styles.centred]}>
               <View style={stacked ? layout.fill : layout.shrink}>
@@ -104,6 +104,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Four fit in one line on the smallest phone.
+  tab: { minWidth: TOUCH_TARGET, paddingHorizontal: 6 },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   centred: { justifyContent: 'center' },

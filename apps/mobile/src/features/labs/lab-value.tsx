@@ -8,8 +8,8 @@ export function LabValue({ code, value }: { code: AnalyteCode; value: number }) 
   const text = useClinicalText(useUnitSystem());
   return (
     <Text variant="number" testID={`value-${code}`}>
-      {text.format.number(displayValue(code, value, text.system))}
-      <Text variant="caption">{` ${text.unit(code)}`}</Text>
+      {text.format.number(displayValue(code, value, text.system))}{' '}
+      <Text variant="caption">{text.unit(code)}</Text>
     </Text>
   );
 }

@@ -23,6 +23,44 @@ const zones = [
   { target: 'packages/clinical', from: 'apps' },
 ];
 
+/** Banned by name, so that a lazy import or a namespace is no way round. */
+const BANNED_NAMES = [
+  {
+    message: 'Nothing leaves the device.',
+    names: [
+      'fetch',
+      'XMLHttpRequest',
+      'WebSocket',
+      'EventSource',
+      'RTCPeerConnection',
+      'WebTransport',
+      'sendBeacon',
+      '(download|upload)(File)?Async',
+      'upload',
+      'create(Upload|Download)(Task|Resumable)',
+      '(Upload|Download)Task',
+    ],
+  },
+  {
+    message: 'Reminders are local. This call contacts a push service.',
+    names: [
+      'get(Expo|Device)PushTokenAsync',
+      'addPushTokenListener',
+      'setAutoServerRegistrationEnabledAsync',
+      '(subscribeTo|unsubscribeFrom)TopicAsync',
+    ],
+  },
+  { message: 'It can fall back to Math.random. Use getRandomBytesAsync.', names: ['getRandomBytes'] },
+  {
+    message: 'It does not isolate, or opens a connection with no key. Use store.write.',
+    names: ['with(Exclusive)?Transaction(Async|Sync)'],
+  },
+];
+const bans = BANNED_NAMES.map(({ message, names }) => ({
+  message,
+  selector: `Identifier[name=/^(${names.join('|')})$/]`,
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/', 'apps/mobile/{ios,android}/']),
   expo,
@@ -46,6 +84,7 @@ export default defineConfig(
       'import/no-restricted-paths': ['error', { zones }],
       // A log could hold patient data.
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ...bans],
     },
   },
   {

@@ -1,12 +1,19 @@
 import { QueryClient, useQuery, type QueryKey } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { openDatabase } from '@/device/database';
+import { openDatabase, rebuildDatabase } from '@/device/database';
 import { newId } from '@/device/ids';
-import type { OpenedDatabase } from '@/device/sqlite-connection';
+import { closingOnFailure, type OpenedDatabase } from '@/device/sqlite-connection';
 import { currentAccess } from './billing/subscription';
 import { openStore, type Store } from './store';
 
-export const useWorkspace = create<{ store?: Store; preview?: OpenedDatabase['preview'] }>(() => ({}));
+interface Workspace {
+  store?: Store;
+  preview?: OpenedDatabase['preview'];
+  /** How often an import has replaced the records since launch. */
+  imports: number;
+}
+
+export const useWorkspace = create<Workspace>(() => ({ imports: 0 }));
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,15 +22,26 @@ export const queryClient = new QueryClient({
   },
 });
 
+const ENVIRONMENT = { access: currentAccess, clock: () => new Date(), newId };
+
 export async function openWorkspace(): Promise<void> {
   const { connection, preview } = await openDatabase();
-  try {
-    const store = await openStore(connection, { access: currentAccess, clock: () => new Date(), newId });
-    useWorkspace.setState({ store, preview });
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
+  const store = await closingOnFailure(connection, () => openStore(connection, ENVIRONMENT));
+  useWorkspace.setState({ store, preview });
+}
+
+/** Puts a new store in place of one that cannot be opened. It is empty unless `fill` is given. */
+export function rebuildWorkspace(fill?: (store: Store) => Promise<void>): Promise<void> {
+  return rebuildDatabase(async (connection) => {
+    const store = await openStore(connection, ENVIRONMENT);
+    await fill?.(store);
+  });
+}
+
+/** After an import: nothing that was read or opened before it may stay on show. */
+export async function startAfresh(): Promise<void> {
+  await queryClient.invalidateQueries();
+  useWorkspace.setState(({ imports }) => ({ imports: imports + 1 }));
 }
 
 /** For code behind the launch screen, where the store is open. */

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { SqlConnection, SqlValue } from '@/domain/sql-connection';
+import { OpenError, type SqlConnection, type SqlValue } from '@/domain/sql-connection';
 
 export interface OpenedDatabase {
   connection: SqlConnection;
@@ -21,4 +21,20 @@ export function connectionTo(database: SQLiteDatabase): SqlConnection {
     },
     close: () => database.closeAsync(),
   };
+}
+
+export async function closingOnFailure<Result>(connection: SqlConnection, work: () => Promise<Result>) {
+  try {
+    return await work();
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Only a read proves the key. It goes by SQLite's words, since Android's binding garbles the error code. */
+export async function proveReadable(connection: SqlConnection): Promise<void> {
+  await connection.query('SELECT count(*) FROM sqlite_master').catch((error: unknown) => {
+    throw /file is not a database|malformed/.test(String(error)) ? new OpenError('unreadable') : error;
+  });
 }

@@ -6,6 +6,12 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+export interface PickedFile extends ByteSource {
+  name: string;
+  /** Removes the app's temporary copy. */
+  release(): void;
+}
+
 export interface ByteSink {
   write(bytes: Uint8Array<ArrayBuffer>): void;
 }

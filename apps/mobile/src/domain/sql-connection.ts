@@ -12,7 +12,7 @@ export async function applyPragmas(connection: SqlConnection): Promise<void> {
   await connection.query('PRAGMA secure_delete = ON');
 }
 
-export type OpenProblem = 'other-tab' | 'key-unreadable' | 'key-lost' | 'unprotected' | 'newer-version';
+export type OpenProblem = 'other-tab' | 'key-unreadable' | 'unreadable' | 'unprotected' | 'newer-version';
 
 /** The store could not be opened, and nothing in it was changed. */
 export class OpenError extends Error {

@@ -4,8 +4,11 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { useSettings } from '@/data/settings';
 import { queryClient } from '@/data/workspace';
 import { resetNotifications } from './fakes/notifications';
+import { setAppState } from './fakes/app-state';
+import { files } from './fakes/file-system';
+import { holder } from './fakes/local-authentication';
 import { keychain } from './fakes/secure-store';
-import { databases } from './fakes/sqlite';
+import { resetSqlite } from './fakes/sqlite';
 
 export { act, screen };
 
@@ -14,8 +17,11 @@ const PATIENCE = { timeout: 20_000 };
 beforeEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
-  databases.clear();
   resetNotifications();
+  files.clear();
+  resetSqlite();
+  setAppState('active');
+  Object.assign(holder, { isOwner: true, hasPasscode: true });
 });
 
 /** Launches the real routes. What is stored stays from any earlier launch in the test; what is in memory does not. */
@@ -47,7 +53,8 @@ export const findText = (text) => screen.findByText(text, {}, PATIENCE);
 
 export async function press(testID) {
   const element = await find(testID);
-  await act(async () => fireEvent.press(element));
+  // Not the handler's promise, which may be waiting for an answer to a dialog.
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function type(testID, text) {

@@ -23,3 +23,23 @@ jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn(async () => ({ 
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
+jest.mock('expo-file-system', () => require('./fakes/file-system'));
+jest.mock('expo-local-authentication', () => require('./fakes/local-authentication'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./fakes/app-state').AppState,
+}));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const { storeProtection } = require('./fakes/store-protection');
+  const requireOptionalNativeModule = (name) =>
+    name === 'StoreProtection' ? storeProtection.module : expo.requireOptionalNativeModule(name);
+  return { ...expo, requireOptionalNativeModule };
+});

@@ -1,28 +1,36 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { openWorkspace } from '@/data/workspace';
+import { router } from 'expo-router';
+import { Fragment, useEffect, useRef, type ReactNode } from 'react';
+import { openWorkspace, useWorkspace } from '@/data/workspace';
+import { sweepBackupFiles } from '@/device/backup-files';
 import { OpenError } from '@/domain/sql-connection';
-import { Button } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
+import { RecoveryScreen } from './recovery-screen';
+
+/** An import remounts every screen, which drops their forms without a question, and then closes them all. */
+function AfreshOnImport({ children }: { children: ReactNode }) {
+  const imports = useWorkspace((workspace) => workspace.imports);
+  const atMount = useRef(imports);
+  useEffect(() => {
+    if (imports !== atMount.current) router.replace('/');
+  }, [imports]);
+  return <Fragment key={imports}>{children}</Fragment>;
+}
 
 /** Shows its children once the store is open, or else why it is not. */
 export function WorkspaceGate({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const opening = useQuery({
     queryKey: ['open'],
-    queryFn: () => openWorkspace().then(() => true),
+    queryFn: () =>
+      openWorkspace().then(
+        () => 'open' as const,
+        (error: unknown) => (error instanceof OpenError ? error.problem : ('unknown' as const)),
+      ),
     staleTime: 'static',
   });
-  if (opening.data) return children;
-  if (!opening.error) return null;
-  const problem = opening.error instanceof OpenError ? opening.error.problem : 'unknown';
-  return (
-    <Screen root title={t('common.appName')}>
-      <EmptyState icon="warning" title={t(`privacy.open.${problem}`)}>
-        <Button label={t('common.retry')} onPress={opening.refetch} />
-      </EmptyState>
-    </Screen>
-  );
+  useEffect(() => sweepBackupFiles(), []);
+
+  if (!opening.data) return null;
+  if (opening.data === 'open') return <AfreshOnImport>{children}</AfreshOnImport>;
+  // A second tap joins the attempt under way, so the store is never opened twice.
+  return <RecoveryScreen problem={opening.data} open={() => opening.refetch({ cancelRefetch: false })} />;
 }

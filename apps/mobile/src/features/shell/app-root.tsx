@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSettings } from '@/data/settings';
 import { queryClient } from '@/data/workspace';
+import { LockGate } from '@/features/privacy/lock-gate';
 import { WorkspaceGate } from '@/features/privacy/workspace-gate';
 import { FirstLaunchScreen } from '@/features/settings/first-launch-screen';
 import { useAccessClock } from '@/features/subscription/use-access-clock';
@@ -42,11 +43,13 @@ function Launch() {
   if (launched.isPending) return null;
   if (launched.isError) return <FailureScreen retry={launched.refetch} />;
   return (
-    <UiProvider>
-      <WorkspaceGate>
-        <OpenWorkspace />
-      </WorkspaceGate>
-    </UiProvider>
+    <LockGate>
+      <UiProvider>
+        <WorkspaceGate>
+          <OpenWorkspace />
+        </WorkspaceGate>
+      </UiProvider>
+    </LockGate>
   );
 }
 

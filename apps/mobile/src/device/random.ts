@@ -1,0 +1,1 @@
+export { getRandomBytesAsync as randomBytes } from 'expo-crypto';

@@ -1,0 +1,2 @@
+/** A page has no say in a browser's tab previews. */
+export async function protectScreen(): Promise<void> {}

@@ -1,0 +1,2 @@
+/** Holds the app's own iOS module, or null for a build without it. */
+export const storeProtection = { module: { protect: async () => true } };

@@ -1,10 +1,12 @@
 import { evaluate, findCalculator } from '@gi/clinical';
+import { PROTOCOLS } from '@gi/clinical/protocols';
 import { assess, RULES_VERSION } from '@gi/clinical/surveillance';
 import { addMonths } from 'date-fns/addMonths';
 import { insertRows, TABLE_NAMES } from '@/data/backup/tables';
-import { ageOn } from '@/domain/patient';
 import { atNoon, toCalendarDate } from '@/domain/calendar';
+import { ageOn } from '@/domain/patient';
 import { foldText } from '@/domain/search-text';
+import protocolTexts from '@/i18n/locales/en/protocols.json';
 
 const TODAY = Date.UTC(2027, 0, 6);
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -31,14 +33,6 @@ const LAB_RANGES = {
   platelets: [50, 380, 0],
   urea: [2.5, 18, 1],
   haemoglobin: [75, 160, 0],
-};
-const PROTOCOL = {
-  id: 'variceal-bleed',
-  version: 1,
-  steps: [
-    { id: 'resuscitate', text: 'Protect the airway and restore the circulation.' },
-    { id: 'endoscopy', text: 'Perform endoscopy within 12 hours.' },
-  ],
 };
 
 /** A linear congruential generator, which is enough for test data. */
@@ -140,12 +134,14 @@ function assessmentWithPlan(random) {
 
 function sessionWithEvents(random) {
   const at = random.instant();
+  const protocol = random.pick(PROTOCOLS);
+  const steps = protocol.steps.map(({ id }) => ({ id, text: protocolTexts.library[protocol.id].steps[id] }));
   const closed = random.pick([true, false]);
   const session = {
     id: random.id(),
-    protocol_id: PROTOCOL.id,
-    protocol_version: PROTOCOL.version,
-    steps: JSON.stringify(PROTOCOL.steps),
+    protocol_id: protocol.id,
+    protocol_version: protocol.version,
+    steps: JSON.stringify(steps),
     started_at: at,
     closed_at: closed ? at : null,
   };
@@ -155,7 +151,7 @@ function sessionWithEvents(random) {
     position,
     at,
     action,
-    step_id: action === 'check' ? PROTOCOL.steps[0].id : null,
+    step_id: action === 'check' ? steps[0].id : null,
     note: action === 'note' ? 'Discussed with the endoscopist on call.' : null,
   }));
   return { session, events };

@@ -2,6 +2,7 @@ import { GUIDELINES } from '@gi/clinical/surveillance';
 import { z } from 'zod/mini';
 import { guidelineColumnSchema, polypsSchema } from '@/domain/assessment';
 import { EARLIEST_BIRTH_YEAR, LABEL_MAX_LENGTH, noteSchema, SEXES } from '@/domain/patient';
+import { LEAD_DAYS } from '@/domain/recall';
 import type { SqlConnection, SqlValue } from '@/domain/sql-connection';
 import { auditEvents, encounters, followUpPlans } from '../schema';
 
@@ -81,7 +82,7 @@ export const TABLES = {
     guideline: z.enum(GUIDELINES),
     months: natural,
     due_date: date,
-    lead_days: z.literal([0, 7, 30]),
+    lead_days: z.literal(LEAD_DAYS),
     status: z.enum(followUpPlans.status.enumValues),
     created_at: instant,
   }),

@@ -1,12 +1,14 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { nextReminderDays } from '@/data/plans';
 import { currentStore } from '@/data/workspace';
 import { decryptFile, PASSPHRASE } from '../backup-files';
 import { generateWorkspace } from '../generate-workspace';
 import { act, find, findText, launchApp, press, screen, type } from './app';
 import { files, filesIn } from './fakes/file-system';
 import { holder } from './fakes/local-authentication';
+import { pending, system } from './fakes/notifications';
 import { sqlite } from './fakes/sqlite';
 import {
   beAway,
@@ -179,4 +181,24 @@ test('an import survives the lock, and closes the forms of records that are gone
   expect(await storedContents()).toEqual(contents);
   await press('tab-settings');
   await find('open-import');
+});
+
+test('an import replaces the pending reminders with those of its plans', async () => {
+  system.status = 'granted';
+  await setUpWithPatient();
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+  await generateWorkspace(currentStore(), { patients: 5, seed: 9 });
+  launchApp('/settings/import');
+  await pickFile((await otherBackup(10)).bytes);
+  const before = [...pending.keys()];
+  await enterPassphrase();
+  await confirmReplace();
+  await find('add-patient');
+  await pass(1000);
+
+  const after = await nextReminderDays(currentStore());
+  expect(before).not.toEqual([]);
+  expect(after).not.toEqual([]);
+  expect(after).not.toEqual(before);
+  expect([...pending.keys()].sort()).toEqual(after);
 });

@@ -3,9 +3,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { act, find, findText, launchApp, press, screen, setUpDevice, type } from './app';
-import { databases } from './fakes/sqlite';
+import { files } from './fakes/file-system';
+import { DATABASE } from './privacy-steps';
 
-const store = () => [...databases.values()][0];
+const store = () => files.get(DATABASE).connection;
 
 async function openNewPatient() {
   await setUpDevice({ units: 'SI' });

@@ -23,7 +23,9 @@ async function exportFromSettings(page) {
   return exportFile(page);
 }
 
-test('acceptance 9: a wrong passphrase changes nothing, and the right one gives the exported counts', async ({ page }) => {
+test('acceptance 9: a wrong passphrase changes nothing, and the right one gives the exported counts', async ({
+  page,
+}) => {
   await openApp(page, { access: 'active' });
   await addOneOfEach(page);
   const file = await exportFromSettings(page);

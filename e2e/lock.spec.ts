@@ -22,7 +22,9 @@ async function expectLocked(page) {
   await expect(page.getByRole('tab')).toHaveCount(0);
 }
 
-test('acceptance 11: after 2 minutes in the background nothing shows before authentication', async ({ page }) => {
+test('acceptance 11: after 2 minutes in the background nothing shows before authentication', async ({
+  page,
+}) => {
   const { setOwnerPresent } = await startWithLock(page);
   await beAway(page, 50_000);
   await expect(byText(page, LABEL).first()).toBeVisible();

@@ -54,7 +54,6 @@ export async function tour(page, { language, stop }) {
   await tap(page, 'import-replace');
   await stop('replace');
   await tap(page, 'confirm-no');
-  await tap(page, 'back');
 
   await damageStore(page);
   await stop('recovery');

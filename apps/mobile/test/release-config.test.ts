@@ -17,7 +17,8 @@ function run(script, args, cwd) {
 }
 
 const linkedModules = (platform) =>
-  JSON.parse(run('expo/bin/autolinking', ['resolve', '--platform', platform, '--json'], 'apps/mobile')).modules;
+  JSON.parse(run('expo/bin/autolinking', ['resolve', '--platform', platform, '--json'], 'apps/mobile'))
+    .modules;
 
 const removeCopy = () => rmSync(COPY, { recursive: true, force: true });
 
@@ -27,7 +28,10 @@ beforeAll(() => {
     cpSync(`apps/mobile/${path}`, `${COPY}/${path}`, { recursive: true });
   }
   mkdirSync(`${COPY}/src/i18n/locales/zh`);
-  writeFileSync(`${COPY}/src/i18n/locales/zh/privacy.json`, JSON.stringify({ faceIdPermission: '"面容 ID"' }));
+  writeFileSync(
+    `${COPY}/src/i18n/locales/zh/privacy.json`,
+    JSON.stringify({ faceIdPermission: '"面容 ID"' }),
+  );
   run('expo/bin/cli', ['prebuild', '--no-install', '--template', resolve('expo/template.tgz')], COPY);
 }, 300_000);
 afterAll(removeCopy);
@@ -50,7 +54,9 @@ describe('the generated iOS release', () => {
   });
 
   test('shares no files and does nothing in the background', () => {
-    expect(textOf(`${APP}/Info.plist`)).not.toMatch(/UIFileSharingEnabled|DocumentsInPlace|UIBackgroundModes/);
+    expect(textOf(`${APP}/Info.plist`)).not.toMatch(
+      /UIFileSharingEnabled|DocumentsInPlace|UIBackgroundModes/,
+    );
   });
 
   test('has the cipher and the protection module', () => {
@@ -75,9 +81,16 @@ describe('the generated Android release', () => {
       'android:fullBackupContent': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
-    const rules = await XML.readXMLAsync({ path: `${COPY}/android/app/src/main/res/xml/data_extraction_rules.xml` });
-    const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({ $: { domain, path: '.' } }));
-    expect(rules['data-extraction-rules']).toEqual({ 'cloud-backup': [{ exclude }], 'device-transfer': [{ exclude }] });
+    const rules = await XML.readXMLAsync({
+      path: `${COPY}/android/app/src/main/res/xml/data_extraction_rules.xml`,
+    });
+    const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+      $: { domain, path: '.' },
+    }));
+    expect(rules['data-extraction-rules']).toEqual({
+      'cloud-backup': [{ exclude }],
+      'device-transfer': [{ exclude }],
+    });
   });
 
   test('has no INTERNET permission, and does not start Firebase', async () => {

@@ -138,9 +138,9 @@ test.each([true, false])(
     authenticateAsync.mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
     if (success) await beAway(120_000);
     else {
- await go('/settings');
- await press('lock-false');
-}
+      await go('/settings');
+      await press('lock-false');
+    }
 
     await moveTo('background');
     await pass(120_000);

@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, which has no import().
-  env: { test: { plugins: ['dynamic-import-node'] } },
+  env: {
+    // Bundles only the Paper components that are used.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, which has no import().
+    test: { plugins: ['dynamic-import-node'] },
+  },
 };

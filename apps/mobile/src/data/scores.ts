@@ -1,6 +1,7 @@
 import type { Score } from '@gi/clinical';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendar';
+import { labValuesSchema } from '@/domain/lab-panel';
 import type { LabSources, LabValues } from '@/domain/lab-source';
 import { sourcesOf } from '@/domain/scoring/draft';
 import { saveProblem } from '@/domain/scoring/form';
@@ -44,7 +45,16 @@ export function saveScores(store: Store, { patientId, asOf, sources, panel, ...b
         .values({ id, patientId, ...fields })
         .onConflictDoUpdate({ target: scores.id, set: fields });
     }
-    if (panel) await db.insert(labPanels).values({ ...panel, patientId, date: asOf, createdAt: now });
+    if (panel)
+      await db
+        .insert(labPanels)
+        .values({
+          id: panel.id,
+          values: labValuesSchema.parse(panel.values),
+          patientId,
+          date: asOf,
+          createdAt: now,
+        });
   });
 }
 

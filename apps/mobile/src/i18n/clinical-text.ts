@@ -22,10 +22,17 @@ export function createClinicalText(i18n: I18n, language: string, system: UnitSys
   const t = i18n.getFixedT(language);
   const format = formatFor(language);
 
+  // A form looks its labels up at every keystroke, and i18next is slow to find that a key is absent.
+  const resolved = new Map<string, unknown>();
+
   /** For keys built from clinical ids, which a test checks in place of the compiler. Empty if none exists. */
   function lookUp(keys: string | string[]): string {
-    const found: unknown[] = [keys].flat().map((key) => i18n.getResource(language, 'translation', key));
-    return found.find((text) => typeof text === 'string') ?? '';
+    for (const key of typeof keys === 'string' ? [keys] : keys) {
+      if (!resolved.has(key)) resolved.set(key, i18n.getResource(language, 'translation', key));
+      const text = resolved.get(key);
+      if (typeof text === 'string') return text;
+    }
+    return '';
   }
 
   function unit(code: NumberCode, unitSystem = system): string {

@@ -2,6 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { RADIUS, TOUCH_TARGET, useColors } from './theme';
 
@@ -18,7 +19,7 @@ interface ButtonProps {
 }
 
 /** Paper's own Button cuts its label to one line, which long languages and large text cannot afford. */
-export function Button({
+export const Button = memoPressable(function Button({
   label,
   kind = 'primary',
   icon,
@@ -41,7 +42,7 @@ export function Button({
       aria-label={spokenLabel}
       borderless
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}
     >
@@ -53,7 +54,7 @@ export function Button({
       </View>
     </TouchableRipple>
   );
-}
+});
 
 interface IconButtonProps {
   icon: IconName;
@@ -64,13 +65,20 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, disabled, testID }: IconButtonProps) {
+export const IconButton = memoPressable(function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  disabled,
+  testID,
+}: IconButtonProps) {
   return (
     <TouchableRipple
       role="button"
       aria-label={label}
       borderless
-      onPress={() => onPress()}
+      onPress={onPress}
       testID={testID}
       disabled={disabled}
       style={[styles.icon, disabled && styles.disabled]}
@@ -78,7 +86,7 @@ export function IconButton({ icon, label, onPress, color, disabled, testID }: Ic
       <Icon name={icon} size={22} color={color} />
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

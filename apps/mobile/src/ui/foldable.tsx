@@ -3,44 +3,51 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './icon';
 import { layout } from './layout';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { TOUCH_TARGET, useColors } from './theme';
 
 interface HeaderProps {
   title: string;
   open: boolean;
-  onToggle: () => void;
+  onPress: () => void;
   /** Stays visible when the section is folded. */
   aside?: ReactNode;
   testID?: string;
 }
 
-export function FoldHeader({ title, open, onToggle, aside, testID }: HeaderProps) {
+export const FoldHeader = memoPressable(function FoldHeader({
+  title,
+  open,
+  onPress,
+  aside,
+  testID,
+}: HeaderProps) {
   const colors = useColors();
   return (
-    <TouchableRipple role="button" aria-expanded={open} onPress={onToggle} testID={testID}>
+    <TouchableRipple role="button" aria-expanded={open} onPress={onPress} testID={testID}>
       <View style={[layout.row, styles.header]}>
         <View style={[layout.wrap, styles.title]}>
           <Text variant="section" style={layout.shrink}>
             {title}
           </Text>
-          {aside}
+          {typeof aside === 'string' ? <Text variant="caption">{aside}</Text> : aside}
         </View>
         <Icon name={open ? 'collapse' : 'expand'} size={18} color={colors.muted} />
       </View>
     </TouchableRipple>
   );
-}
+});
 
 /** A section of a divided card. It starts open. */
 export function Foldable({
   children,
   ...header
-}: Omit<HeaderProps, 'open' | 'onToggle'> & { children: ReactNode }) {
+}: Omit<HeaderProps, 'open' | 'onPress'> & { children: ReactNode }) {
   const [open, setOpen] = useState(true);
   return (
     <View>
-      <FoldHeader {...header} open={open} onToggle={() => setOpen(!open)} />
+      <FoldHeader {...header} open={open} onPress={() => setOpen(!open)} />
       {open && <View style={styles.body}>{children}</View>}
     </View>
   );

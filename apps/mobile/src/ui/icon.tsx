@@ -35,6 +35,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useColors } from './theme';
 
 const ICONS = {
@@ -82,10 +83,18 @@ const FIXED_SIZE = { flexShrink: 0 };
 export type IconName = keyof typeof ICONS;
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color }: { name: IconName; size?: number; color?: string }) {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color,
+}: {
+  name: IconName;
+  size?: number;
+  color?: string;
+}) {
   const colors = useColors();
   const Drawing = ICONS[name];
   return (
     <Drawing aria-hidden size={size} color={color ?? colors.brand} strokeWidth={1.8} style={FIXED_SIZE} />
   );
-}
+});

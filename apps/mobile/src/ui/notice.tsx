@@ -1,5 +1,5 @@
 import type { Tone } from '@gi/clinical';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
@@ -21,7 +21,7 @@ interface Props {
   testID?: string;
 }
 
-export function Badge({ text, tone, icon, testID }: Props) {
+export const Badge = memo(function Badge({ text, tone, icon, testID }: Props) {
   const { text: color, wash } = useWash(tone);
   return (
     <View style={[styles.badge, { backgroundColor: wash }]} testID={testID}>
@@ -31,7 +31,7 @@ export function Badge({ text, tone, icon, testID }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 /** A sentence that must not be missed. Its children are the actions it offers. */
 export function Notice({ text, tone, icon = 'info', children, testID }: Props & { children?: ReactNode }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONTS, useColors } from './theme';
 
@@ -19,18 +20,18 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props) {
+export const Text = memo(function Text({ variant = 'body', color, style, ...props }: Props) {
   const colors = useColors();
   const usual = variant === 'caption' || variant === 'section' ? colors.muted : colors.text;
   return <NativeText {...props} style={[VARIANTS[variant], { color: color ?? usual }, style]} />;
-}
+});
 
-export function SectionLabel({ children }: { children: string }) {
+export const SectionLabel = memo(function SectionLabel({ children }: { children: string }) {
   return (
     <Text variant="section" role="heading" style={styles.section}>
       {children}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ section: { marginTop: 6, marginHorizontal: 2, flexShrink: 1 } });

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 const LIGHT = {
   ground: '#F2F6F3',
@@ -48,7 +49,9 @@ export const FONTS = {
 export const RADIUS = { card: 12, control: 7 };
 export const TOUCH_TARGET = 44;
 
-export const useIsDark = () => useColorScheme() === 'dark';
+// One listener for the whole app: in a browser, `useColorScheme` subscribes again at every render of every text.
+export const useIsDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark', true));
 
 export function useColors(): Colors {
   return useIsDark() ? DARK : LIGHT;

@@ -64,7 +64,7 @@ export function FoldedOffers({ panel }: { panel: LabPanel }) {
       <FoldHeader
         title={t('patients.labs.offers')}
         open={open}
-        onToggle={() => setOpen(!open)}
+        onPress={() => setOpen(!open)}
         testID="score-from-panel"
       />
       {open && <Offers panel={panel} testID="from-panel" />}

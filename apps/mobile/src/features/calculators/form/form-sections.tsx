@@ -1,5 +1,5 @@
 import { INPUTS, isNumberCode, NUMBER_INPUTS, type NumberCode } from '@gi/clinical';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import type { Field } from '@/domain/scoring/fields';
@@ -27,6 +27,17 @@ function progressOf(fields: Field[], { answers }: Form, text: ClinicalText) {
   };
 }
 
+const Progress = memo(function Progress({ share, label }: { share: number; label: string }) {
+  return (
+    <View style={layout.row} testID="form-progress">
+      <Text variant="numberSmall">{label}</Text>
+      <View style={layout.fill} aria-hidden>
+        <ProgressBar animatedValue={share} style={styles.progress} />
+      </View>
+    </View>
+  );
+});
+
 export function FormSections({ scoreForm }: { scoreForm: ScoreForm }) {
   const { form, draft, text, calculators, type, choose, answerNo } = scoreForm;
   const [folded, setFolded] = useState<Record<string, boolean>>({});
@@ -34,7 +45,6 @@ export function FormSections({ scoreForm }: { scoreForm: ScoreForm }) {
   const chain = useFieldChain(fields.map(({ code }) => code));
   const findings = fields.filter(({ code }) => INPUTS[code].group === 'findings');
   const lastFinding = findings.length > 1 && form.openFindings.length > 0 ? findings.at(-1) : undefined;
-  const overall = progressOf(fields, form, text);
 
   function originOf(code: NumberCode): string | undefined {
     const source = draft.sources[code];
@@ -93,21 +103,16 @@ export function FormSections({ scoreForm }: { scoreForm: ScoreForm }) {
 
   return (
     <>
-      <View style={layout.row} testID="form-progress">
-        <Text variant="numberSmall">{overall.label}</Text>
-        <View style={layout.fill} aria-hidden>
-          <ProgressBar animatedValue={overall.share} style={styles.progress} />
-        </View>
-      </View>
+      <Progress {...progressOf(fields, form, text)} />
       {form.sections.map(({ id, fields }) => (
         <Card key={id} divided>
           <FoldHeader
             title={text.lookUp(
               calculators.flatMap((calculator) => ownOrSharedKeys(calculator, 'sections', id)),
             )}
-            aside={<Text variant="caption">{progressOf(fields, form, text).label}</Text>}
+            aside={progressOf(fields, form, text).label}
             open={!folded[id]}
-            onToggle={() => setFolded({ ...folded, [id]: !folded[id] })}
+            onPress={() => setFolded({ ...folded, [id]: !folded[id] })}
             testID={`form-section-${id}`}
           />
           {!folded[id] && rowsOf(fields)}

@@ -97,7 +97,7 @@ function PanelChoices({
       {suitable.map((panel) => (
         <Row
           key={panel.id}
-          title={[text.format.date(panel.date), panel.time].filter(Boolean).join(' ')}
+          title={text.format.dated(panel)}
           detail={fillsFrom([panel], timepoint.fills)
             .map((each) => fillText(each, text))
             .join(' · ')}

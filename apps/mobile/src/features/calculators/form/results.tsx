@@ -1,4 +1,4 @@
-import type { Calculator } from '@gi/clinical';
+import type { Calculator, Tone } from '@gi/clinical';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -7,6 +7,7 @@ import { openPaywall } from '@/features/subscription/gate';
 import { Card, Row } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/layout';
+import { memoPressable } from '@/ui/memo-pressable';
 import { Badge } from '@/ui/notice';
 import { SectionLabel, Text } from '@/ui/text';
 import { LockBadge } from '../lock-badge';
@@ -34,6 +35,37 @@ export function FullResult({ calculator, outcome, scoreForm: { form, text }, onO
   );
 }
 
+interface SummaryProps {
+  id: string;
+  name: string;
+  /** What it still needs, while there is no value. */
+  pending: string;
+  value?: string;
+  bandName?: string;
+  tone?: Tone;
+  warning?: string;
+  open: boolean;
+  onPress: () => void;
+}
+
+/** Takes plain values, so that a keystroke redraws only the scores that it changes. */
+const Summary = memoPressable(function Summary(props: SummaryProps) {
+  const { id, name, pending, value, bandName, tone = 'neutral', warning, open, onPress } = props;
+  return (
+    <Card divided tone={tone}>
+      <TouchableRipple role="button" aria-expanded={open} onPress={onPress} testID={`set-result-${id}`}>
+        <Row title={name} detail={pending} end={<Icon name={open ? 'collapse' : 'expand'} size={18} />}>
+          <View style={layout.wrap}>
+            {value && <Text variant="numberLarge">{value}</Text>}
+            {bandName && <Badge tone={tone} text={bandName} />}
+            {warning && <Badge tone="caution" icon="warning" text={warning} />}
+          </View>
+        </Row>
+      </TouchableRipple>
+    </Card>
+  );
+});
+
 function SetResult(props: OutcomeProps) {
   const { calculator, outcome, scoreForm } = props;
   const { form, text } = scoreForm;
@@ -41,34 +73,17 @@ function SetResult(props: OutcomeProps) {
   const score = outcome.status === 'scored' ? outcome : undefined;
   return (
     <>
-      <Card divided tone={score?.band.tone ?? 'neutral'}>
-        <TouchableRipple
-          role="button"
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
-          testID={`set-result-${calculator.id}`}
-        >
-          <Row
-            title={text.name(calculator, score?.band.id)}
-            detail={pendingText([props], form, text)}
-            end={
-              <>
-                {score && <Text variant="numberLarge">{text.result(calculator, score.value)}</Text>}
-                <Icon name={open ? 'collapse' : 'expand'} size={18} />
-              </>
-            }
-          >
-            {score && (
-              <View style={layout.wrap}>
-                <Badge tone={score.band.tone} text={text.bandName(calculator, score.band.id)} />
-                {score.warnings.some(({ when }) => when) && (
-                  <Badge tone="caution" icon="warning" text={text.t('scoring.form.hasWarning')} />
-                )}
-              </View>
-            )}
-          </Row>
-        </TouchableRipple>
-      </Card>
+      <Summary
+        id={calculator.id}
+        name={text.name(calculator, score?.band.id)}
+        pending={pendingText([props], form, text)}
+        value={score && text.result(calculator, score.value)}
+        bandName={score && text.bandName(calculator, score.band.id)}
+        tone={score?.band.tone}
+        warning={score?.warnings.some(({ when }) => when) ? text.t('scoring.form.hasWarning') : undefined}
+        open={open}
+        onPress={() => setOpen(!open)}
+      />
       {open && <FullResult {...props} />}
     </>
   );

@@ -50,6 +50,8 @@ const locales = Object.fromEntries(
     ]),
 );
 
+const installedText = (path: string) => readFileSync(join(__dirname, '../../node_modules', path), 'utf8');
+
 const config: ExpoConfig = {
   name: 'Gi Clinical Calculator',
   slug: 'gi-clinical-calculator',
@@ -75,6 +77,13 @@ const config: ExpoConfig = {
     blockedPermissions: [...(isRelease ? ['android.permission.INTERNET'] : []), ...UNUSED_PERMISSIONS],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  extra: {
+    // Both faces of IBM Plex have the same licence.
+    licences: {
+      fonts: installedText('@expo-google-fonts/ibm-plex-sans/LICENSE_FONT'),
+      icons: installedText('lucide-react-native/LICENSE'),
+    },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-sqlite', { useSQLCipher: true }],

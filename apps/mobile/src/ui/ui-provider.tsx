@@ -1,6 +1,6 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 import { ConfirmHost } from './confirm';
 import { useColors, useIsDark } from './theme';
 import { ToastHost } from './toast';
@@ -9,8 +9,9 @@ import { ToastHost } from './toast';
 export function UiProvider({ children }: { children: ReactNode }) {
   const dark = useIsDark();
   const colors = useColors();
+  // Paper's default, since importing a theme by name would bundle all of Paper.
+  const paper = useTheme();
   const themes = useMemo(() => {
-    const paper = dark ? MD3DarkTheme : MD3LightTheme;
     const shared = { primary: colors.brand, background: colors.ground };
     return {
       navigation: {
@@ -20,6 +21,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
       },
       paper: {
         ...paper,
+        dark,
         colors: {
           ...paper.colors,
           ...shared,
@@ -32,7 +34,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
         },
       },
     };
-  }, [dark, colors]);
+  }, [dark, colors, paper]);
 
   return (
     <ThemeProvider value={themes.navigation}>

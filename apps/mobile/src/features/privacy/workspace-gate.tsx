@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { Fragment, useEffect, useRef, type ReactNode } from 'react';
+import { Fragment, lazy, Suspense, useEffect, useRef, type ReactNode } from 'react';
 import { openWorkspace, useWorkspace } from '@/data/workspace';
 import { sweepBackupFiles } from '@/device/backup-files';
 import { OpenError } from '@/domain/sql-connection';
-import { RecoveryScreen } from './recovery-screen';
+
+// It brings the backup code with it, which an ordinary launch does not need.
+const RecoveryScreen = lazy(async () => ({ default: (await import('./recovery-screen')).RecoveryScreen }));
 
 /** An import remounts every screen, which drops their forms without a question, and then closes them all. */
 function AfreshOnImport({ children }: { children: ReactNode }) {
@@ -32,5 +34,10 @@ export function WorkspaceGate({ children }: { children: ReactNode }) {
   if (!opening.data) return null;
   if (opening.data === 'open') return <AfreshOnImport>{children}</AfreshOnImport>;
   // A second tap joins the attempt under way, so the store is never opened twice.
-  return <RecoveryScreen problem={opening.data} open={() => opening.refetch({ cancelRefetch: false })} />;
+  const open = () => opening.refetch({ cancelRefetch: false });
+  return (
+    <Suspense>
+      <RecoveryScreen problem={opening.data} open={open} />
+    </Suspense>
+  );
 }

@@ -24,7 +24,6 @@ function holdKey() {
 }
 
 export async function tour(page, { language, stop }) {
-  const setOwnerPresent = await addAuthenticator(page);
   await openApp(page, { language });
   await addPatient(page);
 
@@ -61,6 +60,7 @@ export async function tour(page, { language, stop }) {
   await stop('erase');
   await tap(page, 'confirm-yes');
 
+  const setOwnerPresent = await addAuthenticator(page);
   await turnLockOn(page);
   await stop('settings');
   await setOwnerPresent(false);

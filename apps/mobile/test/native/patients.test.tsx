@@ -59,7 +59,7 @@ test('a failed write says so and keeps the form, and the next try stores it once
   await openNewPatient();
   await press('add-encounter');
   await type('encounter-note', 'Seen on the ward');
-  jest.spyOn(store(), 'query').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(store(), 'query').mockRejectedValueOnce(new Error('database or disk is full'));
   await press('encounter-save');
   expect(await find('toast')).toHaveTextContent(/^Not saved/);
   expect(await find('encounter-note')).toHaveDisplayValue('Seen on the ward');

@@ -17,7 +17,8 @@ async function encodeTable(
   onFrame: (json: string, rowCount: number) => Promise<void>,
 ) {
   const columns = Object.keys(TABLES[table].shape);
-  const nextPage = `SELECT ${columnList(columns)}, rowid FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`;
+  // SQLite writes the JSON: it does so in native code, and hands over one value a row.
+  const nextPage = `SELECT json_array(${columnList(columns)}), rowid FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS}`;
   let rows: string[] = [];
   let characters = 0;
 
@@ -33,9 +34,9 @@ async function encodeTable(
   for (let after = 0, more = true; more;) {
     const page = await connection.query(nextPage, [after]);
     more = page.length === PAGE_ROWS;
-    for (const values of page) {
-      after = Number(values.pop());
-      const row = JSON.stringify(values);
+    for (const [json, rowid] of page) {
+      after = Number(rowid);
+      const row = String(json);
       rows.push(row);
       characters += row.length;
       if (characters >= FRAME_CHARACTERS) await flush();

@@ -94,6 +94,8 @@ export async function checkBackup(
   const replace: CheckedBackup['replace'] = (store, onReplaceProgress) =>
     store.write(async (_db, connection) => {
       const replaced = pace('replace', onReplaceProgress);
+      // Random ids touch every page of each index, and the usual 2 MiB cache would read and decrypt them over and over.
+      await connection.query('PRAGMA cache_size = -32768');
       // Parents go first, so audit events go with their sessions, which is the only way their trigger allows.
       for (const table of TABLE_NAMES) await connection.query(`DELETE FROM ${table}`);
       await readRows(source, sealing, async (table, rows, fraction) => {

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
+import surveillance from '../packages/clinical/cases/surveillance.json';
 
 const userFolder = mkdtempSync(join(tmpdir(), 'cases-'));
 afterAll(() => rmSync(userFolder, { recursive: true }));
@@ -27,6 +28,13 @@ test('prints one line a case, and a bad case does not stop the rest', () => {
     status: 0,
     stdout: `${ALBI_LINE}{"error":"A case must be an object"}\n${ALBI_LINE}`,
   });
+});
+
+test('gives both guidelines for every surveillance case', () => {
+  const lines = surveillance.map(
+    ({ usmstf, esge, differs }) => `${JSON.stringify({ usmstf, esge, differs })}\n`,
+  );
+  expect(runOn(JSON.stringify(surveillance))).toMatchObject({ status: 0, stdout: lines.join('') });
 });
 
 test('reads a file that starts with a byte order mark', () => {

@@ -5,7 +5,6 @@ const TRANSFORMED = [
   '@expo',
   'standard-navigation',
   '@noble',
-  '@formatjs',
   '@shopify/flash-list',
 ];
 

@@ -10,8 +10,17 @@ declare module 'i18next' {
 }
 
 /** Loaded on demand, so that a launch parses only the language in use. */
-const LOCALES: Partial<Record<Language, () => Promise<object>>> = {
+const LOCALES: Record<Language, () => Promise<object>> = {
   en: () => import('./locales/en'),
+  es: () => import('./locales/es'),
+  pt: () => import('./locales/pt'),
+  fr: () => import('./locales/fr'),
+  de: () => import('./locales/de'),
+  it: () => import('./locales/it'),
+  ru: () => import('./locales/ru'),
+  tr: () => import('./locales/tr'),
+  ja: () => import('./locales/ja'),
+  zh: () => import('./locales/zh'),
 };
 
 const i18n = i18next.use(initReactI18next);
@@ -25,7 +34,6 @@ void i18n.init({
 });
 
 export async function applyLanguage(language: Language): Promise<void> {
-  const load = LOCALES[language] ?? LOCALES.en;
-  i18n.addResourceBundle(language, 'translation', { ...(await load?.()) });
+  i18n.addResourceBundle(language, 'translation', { ...(await LOCALES[language]()) });
   await i18n.changeLanguage(language);
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { t } from 'i18next';
 import { useRef } from 'react';
@@ -14,8 +14,15 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before a changed form is left. Returns `leave`, which navigates without asking: for after a save. */
-export function useLeaveGuard(changed: boolean): (navigate: () => void) => void {
+/** Closes this screen in its own stack, which the user may have left for another tab while a write finished. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  return () => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'));
+}
+
+/** Asks before a changed form is left. Returns `leave`, for after a save: it closes the form, or navigates, without asking. */
+export function useLeaveGuard(changed: boolean): (navigate?: () => void) => void {
+  const close = useCloseScreen();
   const navigation = useNavigation();
   const leaving = useRef(false);
 
@@ -23,7 +30,7 @@ export function useLeaveGuard(changed: boolean): (navigate: () => void) => void 
     if (leaving.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  return (navigate) => {
+  return (navigate = close) => {
     // A second tap on Save must not go back twice.
     if (leaving.current) return;
     leaving.current = true;

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONTS, useColors } from './theme';
@@ -23,7 +24,14 @@ interface Props extends TextProps {
 export const Text = memo(function Text({ variant = 'body', color, style, ...props }: Props) {
   const colors = useColors();
   const usual = variant === 'caption' || variant === 'section' ? colors.muted : colors.text;
-  return <NativeText {...props} style={[VARIANTS[variant], { color: color ?? usual }, style]} />;
+  // Capitals follow the phone's language and not the app's, which would take the dot off a Turkish i.
+  const asWritten = variant === 'section' && i18next.language === 'tr' && styles.asWritten;
+  return (
+    <NativeText
+      {...props}
+      style={[styles.text, VARIANTS[variant], { color: color ?? usual }, asWritten, style]}
+    />
+  );
 });
 
 export const SectionLabel = memo(function SectionLabel({ children }: { children: string }) {
@@ -34,4 +42,9 @@ export const SectionLabel = memo(function SectionLabel({ children }: { children:
   );
 });
 
-const styles = StyleSheet.create({ section: { marginTop: 6, marginHorizontal: 2, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // Lets a browser break a word that is wider than its place, as a phone does.
+  text: { minWidth: 0, maxWidth: '100%' },
+  asWritten: { textTransform: 'none' },
+  section: { marginTop: 6, marginHorizontal: 2, flexShrink: 1 },
+});

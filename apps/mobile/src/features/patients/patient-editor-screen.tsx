@@ -15,7 +15,6 @@ import { useErrorText } from '@/i18n/error-text';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { useLeaveGuard } from '@/ui/leave-guard';
-import { goBack } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { EditorFrame } from './editor-frame';
@@ -61,7 +60,7 @@ function PatientEditor({ patient }: { patient?: Patient }) {
 
   function showSaved() {
     recordedHaptic();
-    leave(patient ? goBack : () => router.replace(`/patients/${id}`));
+    leave(patient ? undefined : () => router.replace(`/patients/${id}`));
   }
 
   async function remove() {

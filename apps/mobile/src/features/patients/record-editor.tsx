@@ -10,7 +10,6 @@ import { newId } from '@/device/ids';
 import { useWrite } from '@/features/shared/use-write';
 import { confirm } from '@/ui/confirm';
 import { useLeaveGuard } from '@/ui/leave-guard';
-import { goBack } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
 import { usePatient } from './use-patient';
 
@@ -65,13 +64,13 @@ export function useRecordActions(changed: boolean) {
   async function save(work: Work): Promise<boolean> {
     if (!(await write(work))) return false;
     recordedHaptic();
-    leave(goBack);
+    leave();
     return true;
   }
 
   async function remove(title: string, message: string, work: Work) {
     const confirmed = await confirm({ title, message, confirm: t('common.delete'), destructive: true });
-    if (confirmed && (await write(work))) leave(goBack);
+    if (confirmed && (await write(work))) leave();
   }
 
   return { save, remove, busy };

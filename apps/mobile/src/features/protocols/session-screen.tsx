@@ -16,7 +16,7 @@ import { Card, Row } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { useLeaveGuard } from '@/ui/leave-guard';
 import { Badge, Notice } from '@/ui/notice';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
 import { SectionLabel, Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
@@ -33,7 +33,7 @@ function Session({ id }: { id: string }) {
   const noteError = useErrorText()(noteSchema.safeParse(note).error?.issues[0]?.message);
   const leave = useLeaveGuard(hasNote);
   const { write, busy } = useWrite();
-  const deleteAction = useDeleteAction(() => leave(goBack));
+  const deleteAction = useDeleteAction(leave);
   if (!query.data) return <UnavailableScreen title={t('protocols.session.title')} query={query} />;
 
   const { session, patient, events } = query.data;

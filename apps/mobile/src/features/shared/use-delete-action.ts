@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Store } from '@/data/store';
 import { confirm } from '@/ui/confirm';
-import { goBack, type HeaderAction } from '@/ui/screen';
+import { useCloseScreen } from '@/ui/leave-guard';
+import type { HeaderAction } from '@/ui/screen';
 import { useWrite } from './use-write';
 
 interface Deletion {
@@ -12,7 +13,8 @@ interface Deletion {
 }
 
 /** Makes the header's Delete for the record on show: it asks, deletes and leaves. */
-export function useDeleteAction(onDeleted: () => void = goBack) {
+export function useDeleteAction(onDeleted?: () => void) {
+  const close = useCloseScreen();
   const { t } = useTranslation();
   const { write } = useWrite();
   return ({ title, message, remove, testID }: Deletion): HeaderAction => ({
@@ -21,7 +23,7 @@ export function useDeleteAction(onDeleted: () => void = goBack) {
     testID,
     async onPress() {
       const confirmed = await confirm({ title, message, confirm: t('common.delete'), destructive: true });
-      if (confirmed && (await write(remove))) onDeleted();
+      if (confirmed && (await write(remove))) (onDeleted ?? close)();
     },
   });
 }

@@ -47,7 +47,7 @@ function AssessmentEditor({ patient, record }: { patient: Patient; record?: Asse
   const comparison = examination && assess(examination);
 
   async function finish() {
-    if (record) return leave(goBack);
+    if (record) return leave();
     const saved = await getAssessment(currentStore(), id).catch(() => null);
     leave(() => router.replace(saved?.plan ? `/plans/${saved.plan.id}` : `/assessments/${id}`));
   }

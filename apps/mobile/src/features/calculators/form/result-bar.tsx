@@ -66,7 +66,7 @@ export function ResultBar({ scoreForm: { form, text }, saving, isSet, onShowResu
   return (
     <>
       <InlineError text={saveProblemText(form, text)} testID="save-problem" />
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <TouchableRipple role="button" onPress={onShowResults} style={styles.result} testID="result-bar">
           <View aria-live="polite" style={layout.tight}>
             {single ? (
@@ -101,7 +101,7 @@ export function ResultBar({ scoreForm: { form, text }, saving, isSet, onShowResu
 }
 
 const styles = StyleSheet.create({
-  result: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  result: { flexGrow: 1000, flexBasis: '45%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
   values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  save: { maxWidth: '42%' },
+  save: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ import { Paywall } from '@/features/subscription/paywall';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 import { confirmDiscard, useLeaveGuard } from '@/ui/leave-guard';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { UnavailableScreen } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { FormSections } from './form-sections';
@@ -54,7 +54,7 @@ export function ScoreFormScreen({ title, calculators, start }: Props) {
   async function save() {
     if (!patient) return pickPatient();
     const finished = saving.scores.length === form.outcomes.length;
-    if ((await saving.save(patient.id)) && finished && start.patientId === patient.id) leave(goBack);
+    if ((await saving.save(patient.id)) && finished && start.patientId === patient.id) leave();
   }
 
   async function clear() {

@@ -159,6 +159,12 @@ test('a laboratory’s upper limit is remembered after a restart, and stays edit
   await expect(byId(page, 'input-ast')).toHaveValue('');
   await answer(page, { astUln: 40, ast: 70, platelets: 100 });
   await expect(result(page)).toHaveText('1.75');
+
+  await fill(page, 'input-astUln', '');
+  await byId(page, 'input-astUln').pressSequentially('105');
+  await expect(byId(page, 'error-astUln')).toBeVisible();
+  await page.reload();
+  await expect(byId(page, 'input-astUln')).toHaveValue('');
 });
 
 test('no ACLF leads to CLIF-C AD with the shared values carried over', async ({ page }) => {

@@ -1,6 +1,9 @@
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The web build inlines the app's config, and Metro's cache would otherwise keep an old one.
+config.cacheVersion = readFileSync(`${__dirname}/app.config.ts`, 'utf8');
 // SQLite for the browser is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
 

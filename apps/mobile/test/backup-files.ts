@@ -3,7 +3,7 @@ import { exportBackup } from '@/data/backup/export';
 import { checkBackup } from '@/data/backup/import';
 
 export const PASSPHRASE = 'correct horse battery';
-export const CHEAP_KEY = { logN: 2, r: 8, p: 1 };
+const CHEAP_KEY = { logN: 2, r: 8, p: 1 };
 export const ignoreProgress = () => undefined;
 
 export const sourceOf = (bytes) => ({

@@ -79,7 +79,7 @@ export async function earliestRecordDate(db: Database, id: string): Promise<Cale
 }
 
 const RECORD_TABLES = { encounters, labPanels, scores, assessments, followUpPlans, protocolSessions };
-export type RecordKind = keyof typeof RECORD_TABLES;
+type RecordKind = keyof typeof RECORD_TABLES;
 
 /** How many records of each kind would go with the patient. */
 export function countRecords(store: Store, id: string) {

@@ -46,15 +46,13 @@ export function saveScores(store: Store, { patientId, asOf, sources, panel, ...b
         .onConflictDoUpdate({ target: scores.id, set: fields });
     }
     if (panel)
-      await db
-        .insert(labPanels)
-        .values({
-          id: panel.id,
-          values: labValuesSchema.parse(panel.values),
-          patientId,
-          date: asOf,
-          createdAt: now,
-        });
+      await db.insert(labPanels).values({
+        id: panel.id,
+        values: labValuesSchema.parse(panel.values),
+        patientId,
+        date: asOf,
+        createdAt: now,
+      });
   });
 }
 

@@ -13,7 +13,7 @@ import { clinicalDateProblem, type CalendarDate } from './calendar';
 const sizeSchema = z.number('polyp-size').check(z.refine(isPolypSize, 'polyp-size'));
 const answerSchema = z.boolean('answer-missing');
 
-export const polypSchema = z.object({
+const polypSchema = z.object({
   sizeMm: sizeSchema,
   histology: z.enum(HISTOLOGIES, 'answer-missing'),
   dysplasia: z.enum(DYSPLASIA_GRADES, 'answer-missing'),

@@ -6,7 +6,7 @@ import { Text } from './text';
 import { Labelled } from './text-field';
 import { RADIUS, themedStyles, TOUCH_TARGET, useColors } from './theme';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -95,13 +95,16 @@ export function Screen({ title, root, actions, pinned, footer, scrolls = true, s
         <View style={layout.fill}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
-            style={styles.footer}
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }} style={styles.footer}>
+          {/* It scrolls only where very large text would otherwise push it off the screen. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={styles.footerContent}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -114,12 +117,6 @@ const useStyles = themedStyles((colors) => ({
   title: { flex: 1, paddingVertical: 10, paddingHorizontal: 4 },
   rootTitle: { paddingLeft: 12 },
   content: { padding: 14, paddingBottom: 24, gap: 10 },
-  footer: {
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-    gap: 8,
-  },
+  footer: { maxHeight: '40%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  footerContent: { paddingHorizontal: 14, paddingVertical: 8, gap: 8 },
 }));

@@ -77,7 +77,9 @@ function defaultEntries(
 ): ScoreDraft['entries'] {
   const age = patient && isCalendarDate(asOf) ? { age: ageOn(asOf, patient.birthYear) } : {};
   return Object.fromEntries(
-    Object.entries({ ...laboratoryConstants, ...age }).map(([code, stored]) => [code, { stored }]),
+    Object.entries({ ...laboratoryConstants, ...age }).flatMap(([code, stored]) =>
+      stored === undefined ? [] : [[code, { stored }]],
+    ),
   );
 }
 

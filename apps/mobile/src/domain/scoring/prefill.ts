@@ -18,7 +18,7 @@ const FRESH_DAYS = { acute: 1, routine: 90 };
 const MOST_DAYS_APART = 7;
 
 /** Oldest first. On one day, a panel without a time is placed by when it was entered. */
-export function comparePanels(a: Panel, b: Panel): number {
+function comparePanels(a: Panel, b: Panel): number {
   const byTime = a.time && b.time ? a.time.localeCompare(b.time) : 0;
   return a.date.localeCompare(b.date) || byTime || a.createdAt.localeCompare(b.createdAt);
 }

@@ -24,9 +24,10 @@ export interface FormStart {
 function rememberConstant(code: NumberCode, entry: QuantityEntry) {
   if (!NUMBER_INPUTS[code].laboratoryConstant || !('text' in entry)) return;
   const typed = readEntry(entry, { code, system: entry.typedIn });
-  if (typed.status !== 'valid') return;
+  // Anything else forgets it, or the "10" on the way to a refused "105" would be remembered.
+  const value = typed.status === 'valid' ? typed.value : undefined;
   void saveSettings({
-    laboratoryConstants: { ...useSettings.getState().laboratoryConstants, [code]: typed.value },
+    laboratoryConstants: { ...useSettings.getState().laboratoryConstants, [code]: value },
   });
 }
 

@@ -153,7 +153,7 @@ test('a date that cannot be right, an empty panel and a bad value each get an in
 
   await tap(page, 'edit-patient');
   await fill(page, 'patient-birth-year', 1991);
-  await refused('patient-save', 'has a record dated before this year');
+  await refused('patient-save', 'has a record dated before the year entered');
 });
 
 test('records are edited and deleted, and deleting a patient says what goes with them', async ({ page }) => {

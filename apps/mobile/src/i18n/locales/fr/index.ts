@@ -1,0 +1,12 @@
+export { default as calculators } from './calculators.json';
+export { default as clinical } from './clinical.json';
+export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as inputs } from './inputs.json';
+export { default as patients } from './patients.json';
+export { default as privacy } from './privacy.json';
+export { default as protocols } from './protocols.json';
+export { default as scoring } from './scoring.json';
+export { default as settings } from './settings.json';
+export { default as subscription } from './subscription.json';
+export { default as surveillance } from './surveillance.json';

@@ -12,9 +12,19 @@ export function findClippedTexts() {
       owner.closest('script, noscript, style, textarea')
     )
       continue;
-    const range = document.createRange();
-    range.selectNodeContents(node);
-    const text = range.getBoundingClientRect();
+    // Word by word, since a space at the end of a line hangs outside it.
+    const words = [...node.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    const text = {
+      left: Math.min(...words.map(({ left }) => left)),
+      right: Math.max(...words.map(({ right }) => right)),
+      top: words[0].top,
+      bottom: words.at(-1).bottom,
+    };
 
     let scrollsDown = false;
     for (let box = owner; box; box = box.parentElement) {

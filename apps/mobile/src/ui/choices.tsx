@@ -22,6 +22,8 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
   /** One option a line, for long labels. */
   stacked?: boolean;
+  /** For a place that takes its width from the options: on a phone, options that grow would claim the whole line. */
+  snug?: boolean;
   /** Sub-tabs and not an answer. */
   tabs?: boolean;
   /** Each option's test id is this, a hyphen and its value. */
@@ -30,7 +32,7 @@ interface ChoicesProps<Value> {
 
 /** Paper's radio and segmented buttons expose no checked state in the browser, so these are ripples with roles. */
 export function Choices<Value extends string | number | boolean>(props: ChoicesProps<Value>) {
-  const { label, options, value, onChange, stacked, tabs, testID } = props;
+  const { label, options, value, onChange, stacked, snug, tabs, testID } = props;
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -50,7 +52,7 @@ export function Choices<Value extends string | number | boolean>(props: ChoicesP
             borderless
             onPress={() => onChange(option.value)}
             testID={`${testID}-${option.value}`}
-            style={[styles.option, tabs && styles.tab, chosen && styles.chosen]}
+            style={[styles.option, snug && styles.snug, tabs && styles.tab, chosen && styles.chosen]}
           >
             <View style={[styles.content, !stacked && styles.centred]}>
               <View style={stacked ? layout.fill : layout.shrink}>
@@ -106,6 +108,7 @@ const useStyles = themedStyles((colors) => ({
   },
   // Four fit in one line on the smallest phone.
   tab: { minWidth: TOUCH_TARGET, paddingHorizontal: 6 },
+  snug: { flexGrow: 0, minWidth: 71 },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   centred: { justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
 import { layout } from './layout';
@@ -18,6 +18,8 @@ const useQuestion = create<{ open?: Question & { answer: (confirmed: boolean) =>
 
 /** Resolves true only if the user confirms. */
 export function confirm(question: Question): Promise<boolean> {
+  // The keyboard would cover the buttons.
+  Keyboard.dismiss();
   useQuestion.getState().open?.answer(false);
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { atNoon, toCalendarDate } from '@/domain/calendar';
 import { useFormat } from '@/i18n/format';
@@ -30,12 +30,18 @@ export function DateField({ label, value, onChange, hint, error, testID }: DateF
     [],
   );
 
+  function toggle() {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setOpen(!open);
+  }
+
   return (
     <Labelled label={label} hint={hint} error={error}>
       <TouchableRipple
         role="button"
         aria-label={`${label}, ${format.date(value)}`}
-        onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open))}
+        onPress={toggle}
         style={[styles.box, Boolean(error) && styles.invalid]}
         testID={testID}
       >

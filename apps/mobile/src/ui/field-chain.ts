@@ -12,7 +12,7 @@ function createFieldChain() {
     /** Props for the input called `name`. */
     link: (name: string) => ({
       ref: (input: TextInput | null) => void inputs.set(name, input),
-      // Setting this also makes iOS add a Next key above its number pads.
+
       returnKeyType: 'next' as const,
       submitBehavior: 'submit' as const,
       blurOnSubmit: false,

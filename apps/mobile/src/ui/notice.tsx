@@ -1,6 +1,7 @@
 import type { Tone } from '@gi/clinical';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from './announcement';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { useSeverity } from './severity';
@@ -52,9 +53,10 @@ export function Notice({ text, tone, icon = 'info', children, testID }: Props & 
 
 export function InlineError({ text, testID }: { text: string | undefined; testID?: string }) {
   const colors = useColors();
+  useIosAnnouncement(text);
   if (!text) return null;
   return (
-    <View role="alert" style={styles.sentence} testID={testID}>
+    <View role="alert" aria-live="polite" style={styles.sentence} testID={testID}>
       <Icon name="warning" size={16} color={colors.alert} />
       <Text variant="caption" color={colors.alert} style={layout.fill}>
         {text}

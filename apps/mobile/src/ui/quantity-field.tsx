@@ -1,6 +1,6 @@
 import { NUMBER_INPUTS, type Limits, type NumberCode, type UnitSystem } from '@gi/clinical';
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { entryText, readEntry, type QuantityEntry } from '@/domain/quantity-entry';
 import { useClinicalText } from '@/i18n/clinical-text';
 import { IconButton } from './button';
@@ -80,7 +80,7 @@ export const QuantityField = memo(function QuantityField(props: Props) {
             onBlur={() => setTyping(undefined)}
             inputMode={whole ? 'numeric' : 'decimal'}
             // Browsers select a moment after focus, which in an empty field would catch the first digit typed.
-            selectTextOnFocus={shown !== ''}
+            selectTextOnFocus={Platform.OS !== 'web' || shown !== ''}
             numeric
             invalid={Boolean(error)}
             testID={`input-${code}`}

@@ -1,12 +1,17 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { ConcealedContext } from './concealed';
 import { layout } from './layout';
 import { Text } from './text';
 import { RADIUS, themedStyles } from './theme';
+
+const MARGIN = 24;
+const MAX_WIDTH = 480;
 
 interface Props {
   title: string;
@@ -20,7 +25,16 @@ interface Props {
 export function Sheet({ title, onClose, hasFields, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   if (use(ConcealedContext)) return null;
+
+  // In points: on iOS Paper's surface is two views, and a percentage would be of the outer one's content.
+  const size = {
+    width: Math.min(MAX_WIDTH, window.width - MARGIN),
+    maxHeight: window.height - insets.top - Math.max(insets.bottom, keyboardHeight) - 2 * MARGIN,
+  };
   return (
     <Portal>
       <Modal
@@ -30,7 +44,7 @@ export function Sheet({ title, onClose, hasFields, children }: Props) {
         style={hasFields && styles.atTop}
         contentContainerStyle={styles.sheet}
       >
-        <View role="dialog" aria-modal aria-label={title} style={layout.shrink}>
+        <View role="dialog" aria-modal aria-label={title} style={size}>
           <View style={styles.header}>
             <Text variant="title" role="heading" style={layout.fill}>
               {title}
@@ -39,7 +53,7 @@ export function Sheet({ title, onClose, hasFields, children }: Props) {
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            automaticallyAdjustKeyboardInsets
+
             contentContainerStyle={styles.content}
           >
             {children}
@@ -51,14 +65,11 @@ export function Sheet({ title, onClose, hasFields, children }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  atTop: { justifyContent: 'flex-start', paddingTop: 24 },
+  atTop: { justifyContent: 'flex-start', paddingTop: MARGIN },
   sheet: {
     backgroundColor: colors.ground,
     borderRadius: RADIUS.card,
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 480,
-    maxHeight: '88%',
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingTop: 6 },
   content: { padding: 16, paddingTop: 6, gap: 10 },

@@ -31,7 +31,13 @@ export function InputBox({
 }: InputBoxProps) {
   const styles = useBoxStyles();
   const colors = useColors();
+  const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  // The iOS number pads have no return key. With a type iOS adds one above them, in English unless it is named.
+  const returnKey = numeric && {
+    returnKeyType: 'done' as const,
+    inputAccessoryViewButtonLabel: t(input.returnKeyType === 'next' ? 'common.next' : 'common.done'),
+  };
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
@@ -42,6 +48,7 @@ export function InputBox({
         autoCorrect={false}
         placeholderTextColor={colors.muted}
         selectionColor={colors.outline}
+        {...returnKey}
         {...input}
         onFocus={(event) => {
           setFocused(true);

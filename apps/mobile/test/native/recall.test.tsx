@@ -3,15 +3,16 @@ import { findProtocol } from '@gi/clinical/protocols';
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { waitFor } from 'expo-router/testing-library';
-import i18next from 'i18next';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { startSession } from '@/data/sessions';
 import { currentStore, queryClient } from '@/data/workspace';
 import { shiftDays } from '@/domain/recall';
+import german from '@/i18n/locales/de/surveillance.json';
 import { addPlan } from '../recall';
 import { addPatient } from '../test-store';
 import { act, find, findText, launchApp, press, screen, setUpDevice, type } from './app';
 import { pending, scheduleNotificationAsync, system } from './fakes/notifications';
+import { beAway } from './privacy-steps';
 
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => undefined) }));
 
@@ -29,10 +30,7 @@ async function open(href) {
   });
 }
 
-async function returnToForeground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener('active')));
-}
+const returnToForeground = () => beAway(1000);
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -130,9 +128,9 @@ test('reminders are rebuilt after a failure, on foreground and in a new language
   await returnToForeground();
   await until(() => expect(pendingDays()).toEqual(['2028-03-01']));
 
-  i18next.addResource('de', 'translation', 'surveillance.reminder.body', 'Fällig');
-  await act(async () => i18next.changeLanguage('de'));
-  await until(() => expect(pending.get('2028-03-01').content.body).toBe('Fällig'));
+  await open('/settings');
+  await press('language-de');
+  await until(() => expect(pending.get('2028-03-01').content.body).toBe(german.reminder.body));
 });
 
 test.each([

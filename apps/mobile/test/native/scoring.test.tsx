@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { getNetworkStateAsync } from 'expo-network';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { act, find, findText, launchApp, press, screen, setUpDevice, type } from './app';
 
 const LABS = { bilirubin: '2,5', sodium: '137', inr: '1', creatinine: '1', albumin: '3.5' };
@@ -43,7 +44,11 @@ test('from a fresh install to a prefilled MELD 3.0 that is still there after a r
 test('a number field has a decimal pad with a Next key, and a new result is announced', async () => {
   await setUpDevice();
   launchApp('/calculators/meld-3');
-  expect((await find('input-inr')).props).toMatchObject({ inputMode: 'decimal', returnKeyType: 'next' });
+  expect((await find('input-inr')).props).toMatchObject({
+    inputMode: 'decimal',
+    returnKeyType: 'next',
+    inputAccessoryViewButtonLabel: 'Next',
+  });
   await press('input-sex-F');
   await typeLabs();
   act(() => jest.advanceTimersByTime(1000));
@@ -60,4 +65,15 @@ test('in airplane mode a purchase gives the offline toast', async () => {
   await press('buy-monthly');
   expect(await find('toast')).toHaveTextContent(/You are offline/);
   expect(screen.queryByTestId('input-albumin')).toBeNull();
+});
+
+test('a sheet ends above the keyboard', async () => {
+  useKeyboardState.mockImplementation((select) => select({ height: 300 }));
+  await setUpDevice();
+  launchApp('/calculators/meld-3');
+  await press('choose-patient');
+  await find('picker-search');
+  const { maxHeight } = screen.UNSAFE_getByProps({ role: 'dialog' }).props.style;
+  expect(maxHeight).toBeGreaterThan(0);
+  expect(maxHeight).toBeLessThan(Dimensions.get('window').height - 300);
 });

@@ -2,7 +2,7 @@ import { displayValue, type NumberCode } from '@gi/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Fragment, useRef } from 'react';
 import { useController, useForm, type FieldErrors } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { deletePanel, getPanel, savePanel } from '@/data/lab-panels';
 import type { LabPanel } from '@/data/schema';
@@ -145,6 +145,7 @@ function PanelEditor({ title, patient, recordKey, saved }: RecordEditorProps<Lab
 
 const styles = StyleSheet.create({
   when: { flexDirection: 'row', flexWrap: 'wrap' },
-  date: { flexGrow: 3, flexShrink: 1, flexBasis: 170 },
+  // The iOS calendar opens in place, and needs the card's whole width.
+  date: { flexGrow: 3, flexShrink: 1, flexBasis: Platform.OS === 'ios' ? '100%' : 170 },
   time: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -34,6 +34,7 @@ export function ScoreStarts({ ids, patientId, panelId, testID }: Props) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.content}
     >

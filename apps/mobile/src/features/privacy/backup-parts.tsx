@@ -21,7 +21,13 @@ export function JobProgress({ progress, onCancel }: { progress: Progress; onCanc
   return (
     <>
       <Text variant="strong">{phase}</Text>
-      <View role="progressbar" aria-label={phase} aria-valuenow={progress.percent} style={styles.track}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={phase}
+        aria-valuenow={progress.percent}
+        style={styles.track}
+      >
         <View style={[styles.done, { width: `${progress.percent}%` }]} />
       </View>
       <Text variant="caption">{t('privacy.progress.keepOpen')}</Text>

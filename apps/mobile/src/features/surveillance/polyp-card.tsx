@@ -45,7 +45,7 @@ function PolypFields({ control, index }: FieldsProps) {
         onChangeText={size.field.onChange}
         error={errorText(size.fieldState.error?.message)}
         inputMode="numeric"
-        returnKeyType="done"
+
         selectTextOnFocus
         numeric
         testID="polyp-size"

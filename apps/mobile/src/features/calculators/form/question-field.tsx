@@ -51,16 +51,15 @@ export const QuestionField = memo(function QuestionField({ code, field, value, o
           <Text variant="strong">{text.question(code)}</Text>
           {hint && !beside ? <Text variant="caption">{hint}</Text> : null}
         </View>
-        <View style={beside && styles.pair}>
-          <Choices
-            label={text.label(code)}
-            options={options}
-            value={answers.find((answer) => answer === value)}
-            onChange={(answer) => onChange(code, answer)}
-            stacked={stacked}
-            testID={`input-${code}`}
-          />
-        </View>
+        <Choices
+          snug={beside}
+          label={text.label(code)}
+          options={options}
+          value={answers.find((answer) => answer === value)}
+          onChange={(answer) => onChange(code, answer)}
+          stacked={stacked}
+          testID={`input-${code}`}
+        />
       </View>
       {hint && beside ? <Text variant="caption">{hint}</Text> : null}
     </View>
@@ -70,6 +69,5 @@ export const QuestionField = memo(function QuestionField({ code, field, value, o
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 14, paddingVertical: 9, gap: 3 },
   above: { gap: 6 },
-  label: { flexGrow: 1000, flexShrink: 1 },
-  pair: { flexGrow: 1, flexShrink: 1, minWidth: 148 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

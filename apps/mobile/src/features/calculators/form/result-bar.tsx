@@ -1,8 +1,9 @@
 import type { Score } from '@gi/clinical';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import type { ClinicalText } from '@/i18n/clinical-text';
+import { useIosAnnouncement } from '@/ui/announcement';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 import { Badge, InlineError } from '@/ui/notice';
@@ -14,21 +15,6 @@ import { pendingText } from './pending-text';
 import { saveProblemText } from './save-options';
 import type { Saving } from './use-save-scores';
 import type { ScoreForm } from './use-score-form';
-
-/** Long enough that a number is announced once it is typed, and not at each digit. */
-const ANNOUNCE_AFTER_MS = 800;
-
-/** Android and browsers announce a live region by themselves; iOS has none. */
-function useIosAnnouncement(announcement: string) {
-  useEffect(() => {
-    if (Platform.OS !== 'ios' || !announcement) return;
-    const timer = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(announcement),
-      ANNOUNCE_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [announcement]);
-}
 
 function SetValues({ scores, text }: { scores: Score[]; text: ClinicalText }) {
   return (

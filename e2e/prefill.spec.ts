@@ -76,6 +76,7 @@ test('after switching to a patient with no labs, no value or result remains', as
   await expect(result(page)).toBeVisible();
 
   await switchPatient(page, 'Without');
+  await tap(page, 'confirm-yes');
   await tap(page, 'prefill');
   await expect(byId(page, 'prefill-nothing')).toBeVisible();
   await expect(result(page)).toHaveCount(0);

@@ -124,6 +124,26 @@ test('editing an assessment asks for the choice again, and never leaves a stale 
   await expect(byId(page, 'plan-row')).toHaveCount(0);
 });
 
+test('the month chosen in a range is offered again, unless the range has changed', async ({ page }) => {
+  await startWithPatient(page);
+  await tap(page, 'record-tab-plans');
+  await tap(page, 'assessment-add');
+  await fillFindings(page, { size: 5 });
+  await tap(page, 'choose-USMSTF');
+  await fill(page, 'plan-months', 120);
+  await tap(page, 'plan-save');
+  await tap(page, 'plan-assessment');
+  await tap(page, 'assessment-edit');
+  await tap(page, 'choose-USMSTF');
+  await expect(byId(page, 'plan-months')).toHaveValue('120');
+
+  await tap(page, 'sheet-close');
+  await tap(page, 'polyp-add');
+  await fillPolyp(page, { size: 5, histology: 'sessile-serrated', dysplasia: 'none' });
+  await tap(page, 'choose-USMSTF');
+  await expect(byId(page, 'plan-months')).toHaveValue('60');
+});
+
 test('acceptance 7: after a lapse every record reads, and a new assessment opens the paywall', async ({
   page,
 }) => {

@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendar';
 import { labValuesSchema } from '@/domain/lab-panel';
 import type { LabSources, LabValues } from '@/domain/lab-source';
-import { sourcesOf } from '@/domain/scoring/draft';
+import { sourcesOf, type Fill } from '@/domain/scoring/draft';
 import { saveProblem } from '@/domain/scoring/form';
 import { labsChanged } from './labs-changed';
 import { freePatientId, writeForPatient } from './patients';
@@ -16,11 +16,16 @@ export interface ScoresToSave {
   /** Saving under an id that exists replaces that score. */
   scores: { id: string; score: Score }[];
   sources: LabSources;
-  /** Typed labs, stored as a panel of the same date. */
+  /** Typed labs, stored as a panel of the same date, or added to the one with this id. */
   panel?: { id: string; values: LabValues };
+  /** New values for the panels that they came from. */
+  corrections?: Fill[];
 }
 
-/** Stores every score, and the panel, in one transaction. */
+const mergedWith = (values: LabValues) =>
+  sql`json_patch(${labPanels.values}, ${JSON.stringify(labValuesSchema.parse(values))})`;
+
+/** Stores every score, and its labs, in one transaction. */
 export function saveScores(store: Store, { patientId, asOf, sources, panel, ...batch }: ScoresToSave) {
   return writeForPatient(store, { patientId, date: asOf }, async (db, patient) => {
     const forFreePatient = (await freePatientId(db)) === patientId;
@@ -45,14 +50,24 @@ export function saveScores(store: Store, { patientId, asOf, sources, panel, ...b
         .values({ id, patientId, ...fields })
         .onConflictDoUpdate({ target: scores.id, set: fields });
     }
-    if (panel)
-      await db.insert(labPanels).values({
-        id: panel.id,
-        values: labValuesSchema.parse(panel.values),
-        patientId,
-        date: asOf,
-        createdAt: now,
-      });
+    if (panel) {
+      await db
+        .insert(labPanels)
+        .values({
+          id: panel.id,
+          values: labValuesSchema.parse(panel.values),
+          patientId,
+          date: asOf,
+          createdAt: now,
+        })
+        .onConflictDoUpdate({ target: labPanels.id, set: { date: asOf, values: mergedWith(panel.values) } });
+    }
+    for (const { source, value } of batch.corrections ?? []) {
+      await db
+        .update(labPanels)
+        .set({ values: mergedWith({ [source.analyte]: value }) })
+        .where(and(eq(labPanels.id, source.panelId), eq(labPanels.patientId, patientId)));
+    }
   });
 }
 

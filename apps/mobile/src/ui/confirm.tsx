@@ -14,20 +14,27 @@ interface Question {
   destructive?: boolean;
 }
 
-const useQuestion = create<{ open?: Question & { answer: (confirmed: boolean) => void } }>(() => ({}));
+type Answer = boolean | undefined;
 
-/** Resolves true only if the user confirms. */
-export function confirm(question: Question): Promise<boolean> {
+const useQuestion = create<{ open?: Question & { answer: (given: Answer) => void } }>(() => ({}));
+
+/** For a question whose two buttons both go ahead. Resolves undefined if it is closed without an answer. */
+export function ask(question: Question): Promise<Answer> {
   // The keyboard would cover the buttons.
   Keyboard.dismiss();
-  useQuestion.getState().open?.answer(false);
+  useQuestion.getState().open?.answer(undefined);
   return new Promise((resolve) => {
-    const answer = (confirmed: boolean) => {
+    const answer = (given: Answer) => {
       useQuestion.setState({ open: undefined });
-      resolve(confirmed);
+      resolve(given);
     };
     useQuestion.setState({ open: { ...question, answer } });
   });
+}
+
+/** Resolves true only if the user confirms. */
+export async function confirm(question: Question): Promise<boolean> {
+  return (await ask(question)) === true;
 }
 
 export function ConfirmHost() {
@@ -35,7 +42,7 @@ export function ConfirmHost() {
   const { open } = useQuestion();
   if (!open) return null;
   return (
-    <Sheet title={open.title} onClose={() => open.answer(false)}>
+    <Sheet title={open.title} onClose={() => open.answer(undefined)}>
       <Text>{open.message}</Text>
       <View style={[layout.wrap, styles.actions]}>
         <Button

@@ -34,6 +34,10 @@ export function sourcesOf(draft: Pick<ScoreDraft, 'sources'>): [NumberCode, LabS
   return Object.entries(draft.sources) as [NumberCode, LabSource][];
 }
 
+export function panelIdsOf(draft: ScoreDraft): string[] {
+  return [...new Set(sourcesOf(draft).map(([, { panelId }]) => panelId))].sort();
+}
+
 function without<Value>(record: Partial<Record<NumberCode, Value>>, codes: readonly string[]) {
   return Object.fromEntries(Object.entries(record).filter(([code]) => !codes.includes(code)));
 }

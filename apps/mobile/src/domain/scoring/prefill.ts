@@ -111,6 +111,11 @@ export function withCorrectedLabs(draft: ScoreDraft, panels: readonly Panel[]): 
       { [code]: analyte },
     ),
   );
+  const unchanged = ({ code, value, source }: Fill) =>
+    source.date === draft.sources[code]?.date &&
+    JSON.stringify(draft.entries[code]) === JSON.stringify({ stored: value });
+  if (fills.length === sources.length && fills.every(unchanged)) return draft;
+
   // A score that took its date from a panel follows that panel to its corrected date.
   const datedBy = sources.find(([, { date }]) => date === draft.asOf)?.[1].panelId;
   const asOf = panels.find(({ id }) => id === datedBy)?.date ?? draft.asOf;

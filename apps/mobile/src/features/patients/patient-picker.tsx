@@ -53,7 +53,7 @@ export function PatientPicker({ onPick, onClose, known = {} }: Props) {
     return (
       <Sheet hasFields title={t('common.patient.new')} onClose={() => setCreating(false)}>
         <PatientFields control={form.control} />
-        <Button label={t('common.save')} onPress={submit} disabled={busy} testID="picker-save" />
+        <Button label={t('common.add')} onPress={submit} disabled={busy} testID="picker-save" />
       </Sheet>
     );
   }

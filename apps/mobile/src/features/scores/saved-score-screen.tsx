@@ -4,6 +4,7 @@ import type { SavedScore } from '@/data/schema';
 import { deleteScore, getScore } from '@/data/scores';
 import { useUnitSystem } from '@/data/settings';
 import { useStoreQuery } from '@/data/workspace';
+import { saveProblem } from '@/domain/scoring/form';
 import { ResultCard, ResultValue } from '@/features/calculators/result/result-card';
 import { CalculatorReference } from '@/features/calculators/result/working';
 import { PatientStrip } from '@/features/patients/patient-strip';
@@ -118,6 +119,9 @@ export function SavedScoreScreen() {
             testID="recompute-score"
           />
         </Notice>
+      )}
+      {patient && saveProblem(saved.inputs, saved.asOf, patient, saved.asOf) && (
+        <Notice icon="warning" text={t('scoring.savedScore.patientChanged')} testID="patient-changed" />
       )}
       <StoredResult saved={saved} calculator={calculator} text={text} />
     </Screen>

@@ -101,6 +101,7 @@ function AssessmentEditor({ patient, record }: { patient: Patient; record?: Asse
           comparison={comparison}
           procedureDate={examination.procedureDate}
           current={plan}
+          chosenFrom={record?.assessment}
           save={(store, choice) => saveAssessment(store, target, examination, choice)}
           onSaved={finish}
           onClose={() => setChosen(undefined)}

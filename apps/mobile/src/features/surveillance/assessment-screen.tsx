@@ -83,6 +83,7 @@ export function AssessmentScreen() {
           comparison={assessment}
           procedureDate={assessment.procedureDate}
           current={plan}
+          chosenFrom={assessment}
           save={(store, choice) => planAssessment(store, assessment, choice)}
           onClose={() => setChosen(undefined)}
         />

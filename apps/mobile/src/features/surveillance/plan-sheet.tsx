@@ -24,17 +24,30 @@ interface Props {
   procedureDate: CalendarDate;
   /** The plan that the choice replaces. */
   current?: Plan | null;
+  /** The columns that `current` was chosen from. */
+  chosenFrom?: Comparison;
   save: (store: Store, choice: PlanChoice) => Promise<unknown>;
   onSaved?: () => void;
   onClose: () => void;
 }
 
-/** Turns a column into a plan. It starts at the earliest month of a range, and never proposes a midpoint. */
-export function PlanSheet({ guideline, comparison, procedureDate, current, save, onSaved, onClose }: Props) {
+/** Turns a column into a plan. It starts at the month already chosen in this range, or else the earliest. */
+export function PlanSheet({
+  guideline,
+  comparison,
+  procedureDate,
+  current,
+  chosenFrom,
+  save,
+  onSaved,
+  onClose,
+}: Props) {
   const { t, format, outcome } = useSurveillanceText();
   const { write, busy } = useWrite();
   const column = columnOf(comparison, guideline);
-  const [typedMonths, setTypedMonths] = useState(String(column.minMonths));
+  const before = current?.guideline === guideline && chosenFrom && columnOf(chosenFrom, guideline);
+  const sameRange = before && before.minMonths === column.minMonths && before.maxMonths === column.maxMonths;
+  const [typedMonths, setTypedMonths] = useState(String(sameRange ? current.months : column.minMonths));
   const [leadDays, setLeadDays] = useState(current?.leadDays ?? USUAL_LEAD_DAYS);
 
   // A sheet would otherwise cover the paywall that a refused write opens.

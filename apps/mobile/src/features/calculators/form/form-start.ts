@@ -5,7 +5,7 @@ import { getScore } from '@/data/scores';
 import type { Store } from '@/data/store';
 import { newId } from '@/device/ids';
 import { ageOn } from '@/domain/patient';
-import { draftOfSaved, EMPTY_DRAFT, sourcesOf, type ScoreDraft } from '@/domain/scoring/draft';
+import { draftOfSaved, EMPTY_DRAFT, panelIdsOf, type ScoreDraft } from '@/domain/scoring/draft';
 import { latestFillMap, withCorrectedLabs, withPanel } from '@/domain/scoring/prefill';
 import type { FormStart } from './use-score-form';
 
@@ -41,11 +41,13 @@ async function startFromScore(store: Store, scoreId: string, { id, recompute }: 
     ...saved,
     inputs: age === ageOn(saved.asOf, patient.birthYear) ? others : saved.inputs,
   });
-  const panelIds = sourcesOf(draft).map(([, { panelId }]) => panelId);
+
   return {
     patientId: patient.id,
     scoreId,
-    draft: recompute ? withCorrectedLabs(draft, await panelsById(store, patient.id, panelIds)) : draft,
+    draft: recompute
+      ? withCorrectedLabs(draft, await panelsById(store, patient.id, panelIdsOf(draft)))
+      : draft,
   };
 }
 

@@ -58,7 +58,9 @@ export function ScoreFormScreen({ title, calculators, start }: Props) {
   }
 
   async function clear() {
-    if (!patient || !draft.touched || (await confirmDiscard())) scoreForm.setDraft(EMPTY_DRAFT);
+    if (patient && draft.touched && !(await confirmDiscard())) return;
+    // A saved score keeps its place in the history.
+    scoreForm.setDraft({ ...EMPTY_DRAFT, asOf: start.scoreId ? draft.asOf : undefined });
   }
 
   function showResults() {
@@ -131,7 +133,7 @@ export function ScoreFormScreen({ title, calculators, start }: Props) {
         <PatientPicker
           known={patient ? undefined : { sex: SEXES.find((sex) => sex === form.answers.sex) }}
           onPick={(id) => {
-            scoreForm.changePatient(id);
+            void scoreForm.changePatient(id);
             setPicking(false);
           }}
           onClose={() => setPicking(false)}

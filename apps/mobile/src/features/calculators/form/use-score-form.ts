@@ -2,17 +2,20 @@ import { NUMBER_INPUTS, type Calculator, type NumberCode, type QuestionCode } fr
 import { useCallback, useMemo, useState } from 'react';
 import { useAccess } from '@/data/billing/subscription';
 import { getPatient } from '@/data/patients';
+import { panelsById } from '@/data/prefill-panels';
 import { wasOnDialysis } from '@/data/scores';
 import { useSettings, useUnitSystem } from '@/data/settings';
 import { useStoreQuery } from '@/data/workspace';
 import { toCalendarDate } from '@/domain/calendar';
 import { isAllowed } from '@/domain/gating';
 import { readEntry, type QuantityEntry } from '@/domain/quantity-entry';
-import { EMPTY_DRAFT, withChoice, withEntry, type ScoreDraft } from '@/domain/scoring/draft';
+import { EMPTY_DRAFT, panelIdsOf, withChoice, withEntry, type ScoreDraft } from '@/domain/scoring/draft';
 import { formSections } from '@/domain/scoring/fields';
 import { readForm } from '@/domain/scoring/form';
+import { withCorrectedLabs } from '@/domain/scoring/prefill';
 import { saveSettings } from '@/features/settings/save-settings';
 import { useClinicalText } from '@/i18n/clinical-text';
+import { confirmDiscard } from '@/ui/leave-guard';
 
 export interface FormStart {
   draft: ScoreDraft;
@@ -38,6 +41,7 @@ export function useScoreForm(offered: readonly Calculator[], start: FormStart) {
   const access = useAccess();
   const [draft, setDraft] = useState(start.draft);
   const [patientId, setPatientId] = useState(start.patientId);
+  const [draftForNoPatient, setDraftForNoPatient] = useState<ScoreDraft>();
   // As they were when the form opened: another form must not change this one's result.
   const [laboratoryConstants] = useState(useSettings.getState().laboratoryConstants);
 
@@ -46,6 +50,17 @@ export function useScoreForm(offered: readonly Calculator[], start: FormStart) {
     return found && { ...found, wasOnDialysis: await wasOnDialysis(store, found.id) };
   });
   const patient = patientQuery.data ?? undefined;
+
+  // A prefilled value follows its panel while the form is open. Those of a saved score wait for Recompute.
+  const panelIds = start.scoreId ? [] : panelIdsOf(draft);
+  const panels = useStoreQuery(['form-panels', patientId, panelIds], async (store) =>
+    patientId && panelIds.length > 0 ? panelsById(store, patientId, panelIds) : null,
+  ).data;
+  const [followedPanels, setFollowedPanels] = useState(panels);
+  if (panels !== followedPanels) {
+    setFollowedPanels(panels);
+    if (panels) setDraft(withCorrectedLabs(draft, panels));
+  }
 
   const calculators = useMemo(
     () => offered.filter(({ tier }) => isAllowed(access, { kind: 'compute', tier })),
@@ -83,9 +98,15 @@ export function useScoreForm(offered: readonly Calculator[], start: FormStart) {
     choose,
     answerNo: (codes: QuestionCode[]) =>
       setDraft((current) => codes.reduce((each, code) => withChoice(each, code, false), current)),
-    changePatient(id: string) {
-      // Entries made for no patient are kept. One patient's entries never pass to another.
-      if (patientId !== undefined && patientId !== id) setDraft(EMPTY_DRAFT);
+    /** Entries made for no patient are kept. One patient's entries never pass to another. */
+    async changePatient(id: string) {
+      // Entries that contradicted the patient from the moment they were chosen were never that patient's.
+      const misTapped = draft === draftForNoPatient && Boolean(form.saveProblem?.endsWith('conflict'));
+      if (patientId === undefined) setDraftForNoPatient(draft);
+      else if (patientId !== id && !misTapped) {
+        if (draft.touched && !(await confirmDiscard())) return;
+        setDraft(EMPTY_DRAFT);
+      }
       setPatientId(id);
     },
   };

@@ -32,10 +32,15 @@ export function GuidelineComparison({ comparison, onChoose }: Props) {
   return (
     <>
       {comparison.differs && (
-        <Notice icon="warning" text={t('surveillance.differ')} testID="guidelines-differ" />
+        <Notice icon="warning" tone="caution" text={t('surveillance.differ')} testID="guidelines-differ" />
       )}
       {sharedNotes.map((note) => (
-        <Notice key={note} text={reason(note)} testID={note} />
+        <Notice
+          key={note}
+          tone={note === 'note-cancer' ? 'danger' : undefined}
+          text={reason(note)}
+          testID={note}
+        />
       ))}
       <View style={styles.columns}>
         {GUIDELINES.map((guideline) => {

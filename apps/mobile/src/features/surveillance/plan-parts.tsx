@@ -48,6 +48,7 @@ export function LeadField({ value, onChange }: { value: LeadDays; onChange: (day
   const { t } = useTranslation();
   return (
     <ChoiceField
+      stacked
       label={t('surveillance.plan.lead')}
       options={LEAD_DAYS.map((days) => ({ value: days, label: t(`surveillance.plan.leads.${days}`) }))}
       value={value}

@@ -7,15 +7,8 @@ import { addPlan, examinationOn, THREE_YEARS } from '../../test/recall';
 import { addPatient, openTestStore } from '../../test/test-store';
 import { deleteAssessment, getAssessment, listAssessments, saveAssessment } from './assessments';
 import { getPatient } from './patients';
-import {
-  changePlan,
-  deletePlan,
-  getPlan,
-  listPlans,
-  nextReminderDays,
-  PLAN_PAGE_SIZE,
-  planAssessment,
-} from './plans';
+import { changePlan, deletePlan, getPlan, listPlans, nextReminderDays, planAssessment } from './plans';
+import { PAGE_SIZE } from './paging';
 
 let store, connection, world, patientId;
 beforeEach(async () => {
@@ -167,12 +160,12 @@ test('the reminder days are the nearest 64 that lie ahead, whatever the lead tim
 });
 
 test('the due list pages through every plan once, overdue first', async () => {
-  for (let index = 0; index < PLAN_PAGE_SIZE + 5; index++) {
+  for (let index = 0; index < PAGE_SIZE + 5; index++) {
     await addPlan(store, patientId, index % 2 ? '2020-01-01' : '2025-01-01');
   }
   const rows = [
     ...(await listPlans(store, 'scheduled')),
-    ...(await listPlans(store, 'scheduled', PLAN_PAGE_SIZE)),
+    ...(await listPlans(store, 'scheduled', PAGE_SIZE)),
   ];
   expect(new Set(rows.map(({ plan }) => plan.id)).size).toBe(35);
   expect(rows.map(({ plan }) => plan.status)).toEqual([

@@ -12,11 +12,10 @@ import {
   type PlanChoice,
   type StoredStatus,
 } from '@/domain/recall';
+import { PAGE_SIZE } from './paging';
 import { writeForPatient } from './patients';
 import { assessments, followUpPlans, patients, type Assessment, type FollowUpPlan } from './schema';
 import type { Database, Store } from './store';
-
-export const PLAN_PAGE_SIZE = 30;
 
 export const withStatus = (store: Store, plan: FollowUpPlan) => ({
   ...plan,
@@ -37,7 +36,7 @@ export async function listPlans(store: Store, status: StoredStatus, offset = 0) 
       .where(eq(followUpPlans.status, status))
       // The index ends in the row id, which keeps the pages in one order without a sort.
       .orderBy(direction(followUpPlans.dueDate), direction(sql`${followUpPlans}.rowid`))
-      .limit(PLAN_PAGE_SIZE)
+      .limit(PAGE_SIZE)
       .offset(offset),
   );
   return rows.map(({ plan, label }) => ({ plan: withStatus(store, plan), label }));

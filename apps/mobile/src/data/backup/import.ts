@@ -96,8 +96,9 @@ export async function checkBackup(
       const replaced = pace('replace', onReplaceProgress);
       // Random ids touch every page of each index, and the usual 2 MiB cache would read and decrypt them over and over.
       await connection.query('PRAGMA cache_size = -32768');
-      // Parents go first, so audit events go with their sessions, which is the only way their trigger allows.
-      for (const table of TABLE_NAMES) await connection.query(`DELETE FROM ${table}`);
+      // Children go first, which is faster than cascading. Audit events can go only with their sessions.
+      const emptied = TABLE_NAMES.filter((table) => table !== 'audit_events').reverse();
+      for (const table of emptied) await connection.query(`DELETE FROM ${table}`);
       await readRows(source, sealing, async (table, rows, fraction) => {
         // The plans' triggers fill in `next_recall_date`.
         await insertRows(connection, table, table === 'patients' ? rows.map(withLabelKey) : rows).catch(

@@ -25,7 +25,7 @@ import { EmptyState, Unavailable, UnavailableScreen } from '@/ui/states';
 import { SectionLabel } from '@/ui/text';
 import { PatientOverview } from './patient-overview';
 import { PatientStrip } from './patient-strip';
-import { usePagedRows } from './use-paged-rows';
+import { usePagedRows } from '@/features/shared/use-paged-rows';
 import { usePatient } from './use-patient';
 
 const TABS = ['encounters', 'labs', 'scores', 'plans'] as const;

@@ -11,7 +11,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, Unavailable } from '@/ui/states';
 import { SearchField } from '@/ui/text-field';
 import { PatientCard } from './patient-card';
-import { usePagedRows } from './use-paged-rows';
+import { usePagedRows } from '@/features/shared/use-paged-rows';
 import { useFreePatientId } from './use-patient';
 
 const ORDERS: PatientOrder[] = ['activity', 'label', 'recall'];

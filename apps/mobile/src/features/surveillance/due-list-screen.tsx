@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listPlans, PLAN_PAGE_SIZE } from '@/data/plans';
-import { currentStore } from '@/data/workspace';
+import { listPlans } from '@/data/plans';
 import { STORED_STATUSES, type StoredStatus } from '@/domain/recall';
+import { usePagedRows } from '@/features/shared/use-paged-rows';
 import { passGate } from '@/features/subscription/gate';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -21,14 +20,9 @@ import { RECALL_KEY } from './reminder-sync';
 export function DueListScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<StoredStatus>('scheduled');
-  const query = useInfiniteQuery({
-    queryKey: [RECALL_KEY, 'plans', status],
-    queryFn: ({ pageParam }) => listPlans(currentStore(), status, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length === PLAN_PAGE_SIZE ? offset + PLAN_PAGE_SIZE : null,
-  });
-  const rows = query.data?.pages.flat() ?? [];
+  const { query, rows, listProps } = usePagedRows([RECALL_KEY, 'plans', status], (store, offset) =>
+    listPlans(store, status, offset),
+  );
 
   return (
     <Screen
@@ -45,7 +39,7 @@ export function DueListScreen() {
       }
     >
       <FlashList
-        data={rows}
+        {...listProps}
         keyExtractor={({ plan }) => plan.id}
         renderItem={({ item }) => (
           <Card divided style={styles.spaced}>
@@ -53,9 +47,6 @@ export function DueListScreen() {
           </Card>
         )}
         contentContainerStyle={styles.content}
-        // A plan that becomes the most overdue must not land above the visible rows.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
         ListHeaderComponent={
           <View style={[layout.stack, styles.spaced]}>
             <Choices
@@ -69,7 +60,7 @@ export function DueListScreen() {
               onChange={setStatus}
               testID="plans"
             />
-            {status === 'scheduled' && rows.length > 0 && <ReminderProblem />}
+            {status === 'scheduled' && Boolean(rows?.length) && <ReminderProblem />}
           </View>
         }
         ListFooterComponent={query.isSuccess ? null : <Unavailable query={query} />}

@@ -2,6 +2,7 @@ import type { NumberCode, UnitSystem } from '@gi/clinical';
 import { create } from 'zustand';
 import { preferences } from '@/device/preferences';
 import type { Language } from '@/domain/languages';
+import { createQueue } from '@/domain/queue';
 
 /** Kept unencrypted, so nothing about a patient belongs here. */
 export interface Settings {
@@ -33,16 +34,14 @@ export async function loadSettings(): Promise<void> {
   useSettings.setState(((await preferences.read(KEY)) ?? {}) as Partial<Settings>);
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** Takes effect only once it is stored, so a setting that is shown is one that survives a restart. */
 export function changeSettings(changes: Partial<Settings>): Promise<void> {
-  const change = lastChange.then(async () => {
+  return inTurn(async () => {
     await preferences.write(KEY, { ...useSettings.getState(), ...changes });
     useSettings.setState(changes);
   });
-  lastChange = change.catch(() => undefined);
-  return change;
 }
 
 /** For screens behind the first launch, where units have been chosen. */

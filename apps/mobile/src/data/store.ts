@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
 import type { Access } from '@/domain/entitlement';
 import { GatedError, isAllowed, type GatedAction } from '@/domain/gating';
+import { createQueue } from '@/domain/queue';
 import { applyPragmas, type SqlConnection, type SqlValue } from '@/domain/sql-connection';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
@@ -42,14 +43,12 @@ export async function openStore(connection: SqlConnection, environment: StoreEnv
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
 
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   function enqueue<Result>(work: () => PromiseLike<Result>): Promise<Result> {
-    const result = queue.then(work).catch((error: unknown) => {
+    return inTurn(work).catch((error: unknown) => {
       // Drizzle's own error quotes the parameters, which are patient data.
       throw error instanceof DrizzleQueryError ? error.cause : error;
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   return {

@@ -6,13 +6,14 @@ import { AppState } from 'react-native';
 import { nextReminderDays } from '@/data/plans';
 import { currentStore, queryClient } from '@/data/workspace';
 import { askReminderPermission, reminderPermission, replaceReminders } from '@/device/reminders';
+import { createQueue } from '@/domain/queue';
 
 /** Starts the key of every query whose answer depends on the day or on the system's settings. */
 export const RECALL_KEY = 'recall';
 
 /** What the system was last given, so that a write that moves no reminder schedules nothing. */
 let handedOver: string | undefined;
-let lastSync: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 async function syncReminders() {
   const permission = await reminderPermission(t('surveillance.reminder.channel'));
@@ -25,12 +26,6 @@ async function syncReminders() {
     handedOver = wanted;
   }
   return { permission, days };
-}
-
-function inTurn<Result>(work: () => Result | Promise<Result>): Promise<Result> {
-  const result = lastSync.then(work);
-  lastSync = result.catch(() => undefined);
-  return result;
 }
 
 /** The pending reminders. Reading them brings the system's into line with the database, again after every write. */
